@@ -1,0 +1,1 @@
+export { saveProgress } from './saveProgress';
