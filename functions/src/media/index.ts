@@ -1,0 +1,1 @@
+export { createMediaUpload, getMediaUrl, removeMedia } from './mediaCallables';
