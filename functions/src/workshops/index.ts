@@ -1,0 +1,3 @@
+export { assignWorkshopSlot } from './assignWorkshopSlot';
+export { saveTicketChild } from './saveTicketChild';
+export { saveWorkshop } from './saveWorkshop';
