@@ -1,0 +1,30 @@
+import { DENIAL, LOOKALIKES } from './lookalikes';
+import { normalizeText } from './normalizeText';
+import { COMBINED_SIGNS, CRITICAL_SIGNS } from './signs';
+
+/** Longer than any denial, so that a long message costs linear time. */
+const DENIAL_WINDOW_LENGTH = 60;
+
+function removeLookalikes(text: string): string {
+  return LOOKALIKES.reduce((result, lookalike) => result.replace(lookalike, '.'), text);
+}
+
+function isAffirmed(text: string, sign: RegExp): boolean {
+  return Array.from(text.matchAll(sign)).some(
+    ({ index }) => !DENIAL.test(text.slice(Math.max(0, index - DENIAL_WINDOW_LENGTH), index)),
+  );
+}
+
+/**
+ * Tells whether a parent's message describes a possible medical emergency. It runs on the device and on the
+ * server, and prefers a false alarm to a miss.
+ */
+export function isEmergency(text: string): boolean {
+  const statement = removeLookalikes(normalizeText(text));
+  return (
+    CRITICAL_SIGNS.some((sign) => isAffirmed(statement, sign)) ||
+    COMBINED_SIGNS.some(
+      ([context, symptom]) => isAffirmed(statement, context) && isAffirmed(statement, symptom),
+    )
+  );
+}
