@@ -1,0 +1,2 @@
+export { deleteAdventure } from './deleteAdventure';
+export { saveAdventure } from './saveAdventure';
