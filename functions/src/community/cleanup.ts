@@ -1,0 +1,22 @@
+import { getContributionKey, type Post, type PostComment } from '@domain/community';
+import type { Query } from 'firebase-admin/firestore';
+import type { DataCleanup } from '../shared/dataCleanup';
+import { firestore, readDocument } from '../shared/firestore';
+import { deleteMatchingDocuments } from './documents';
+import { removeContribution } from './removeContribution';
+
+/** Sequential, because the comments of one post would contend for its `commentCount`. */
+async function removeContributions(query: Query): Promise<void> {
+  for (const snapshot of (await query.get()).docs) {
+    await removeContribution(getContributionKey(readDocument<Post | PostComment>(snapshot)));
+  }
+}
+
+export const communityCleanup: DataCleanup = {
+  async deleteAccountData(userId) {
+    await removeContributions(firestore.collection('posts').where('userId', '==', userId));
+    await removeContributions(firestore.collectionGroup('comments').where('userId', '==', userId));
+    await deleteMatchingDocuments(firestore.collection('reports').where('reporterId', '==', userId));
+    await deleteMatchingDocuments(firestore.collectionGroup('blockedMembers').where('id', '==', userId));
+  },
+};

@@ -1,0 +1,2 @@
+export { createComment, createPost, deleteContribution } from './authorCallables';
+export { moderateContribution, reportContribution } from './moderationCallables';
