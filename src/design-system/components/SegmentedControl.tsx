@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+import { createThemedStyles, radii, spacing } from '../tokens';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.track}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'} align="center">
+                  {option.label}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  track: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
+  segments: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  segment: { flexGrow: 1, paddingVertical: spacing.xs },
+  pill: { minHeight: 40, justifyContent: 'center', paddingHorizontal: 14, borderRadius: radii.pill },
+  selectedPill: { ...elevation.control, borderWidth: 0, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { createThemedStyles, motion, radii, sizes, spacing } from '../tokens';
+import { IconButton } from './IconButton';
+
+const SLIDE_DISTANCE = 240;
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ isVisible, ...props }: SheetProps): ReactElement | null {
+  return isVisible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: motion.transitionMs, easing: Easing.out(Easing.cubic) }));
+  }, [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.sheet, { marginTop: insets.top + spacing.xxl }, slideStyle]}>
+          <Row gap="md" style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    ...elevation.card,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+  header: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
+}));

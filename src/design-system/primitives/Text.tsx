@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '../tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align = 'left',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
