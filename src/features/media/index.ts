@@ -1,0 +1,1 @@
+export { deleteLocalMedia, getLocalMediaUri, uploadMedia, type LocalMedia } from './localMedia';
