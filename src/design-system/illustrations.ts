@@ -2,14 +2,21 @@ import type { LessonIllustration } from '@domain/catalog';
 import childAvatar from '../../assets/illustrations/child-avatar.webp';
 import emptyState from '../../assets/illustrations/empty-state.webp';
 import homeIllustration from '../../assets/illustrations/home-illustration.webp';
+import lessonCoverBackstroke from '../../assets/illustrations/lesson-cover-backstroke.webp';
+import lessonCoverBreaststroke from '../../assets/illustrations/lesson-cover-breaststroke.webp';
+import lessonCoverComfort from '../../assets/illustrations/lesson-cover-comfort.webp';
+import lessonCoverCrawl from '../../assets/illustrations/lesson-cover-crawl.webp';
 import lessonCoverFace from '../../assets/illustrations/lesson-cover-face.webp';
 import lessonCoverFloatBack from '../../assets/illustrations/lesson-cover-float-back.webp';
 import lessonCoverFloatBelly from '../../assets/illustrations/lesson-cover-float-belly.webp';
 import lessonCoverGlide from '../../assets/illustrations/lesson-cover-glide.webp';
 import lessonCoverLegs from '../../assets/illustrations/lesson-cover-legs.webp';
+import lessonCoverSafety from '../../assets/illustrations/lesson-cover-safety.webp';
 import lessonCoverSurface from '../../assets/illustrations/lesson-cover-surface.webp';
+import lessonCoverTreading from '../../assets/illustrations/lesson-cover-treading.webp';
 import lessonCoverTurn from '../../assets/illustrations/lesson-cover-turn.webp';
 import lessonCoverUnder from '../../assets/illustrations/lesson-cover-under.webp';
+import lessonCoverWarmth from '../../assets/illustrations/lesson-cover-warmth.webp';
 import logoMark from '../../assets/illustrations/logo-mark.webp';
 import signInIllustration from '../../assets/illustrations/sign-in-illustration.webp';
 import stageBath from '../../assets/illustrations/stage-bath.webp';
@@ -39,11 +46,11 @@ export const lessonCovers: Record<LessonIllustration, number> = {
   bath: stageBath,
   pool: stagePool,
   sea: stageSea,
-  safety: stagePool,
-  warmth: stageBath,
-  comfort: stageSea,
-  crawl: lessonCoverGlide,
-  backstroke: lessonCoverFloatBack,
-  breaststroke: lessonCoverFloatBelly,
-  treading: lessonCoverSurface,
+  safety: lessonCoverSafety,
+  warmth: lessonCoverWarmth,
+  comfort: lessonCoverComfort,
+  crawl: lessonCoverCrawl,
+  backstroke: lessonCoverBackstroke,
+  breaststroke: lessonCoverBreaststroke,
+  treading: lessonCoverTreading,
 };
