@@ -1,1 +1,8 @@
+export { CameraPermissionNotice } from './components/CameraPermissionNotice';
+export { MediaImage } from './components/MediaImage';
+export { MediaThumbnail } from './components/MediaThumbnail';
+export { MediaViewer } from './components/MediaViewer';
+export { VideoClipPlayer } from './components/VideoClipPlayer';
+export { useIsCameraDenied } from './hooks/useIsCameraDenied';
+export { useMediaPicker } from './hooks/useMediaPicker';
 export { deleteLocalMedia, getLocalMediaUri, uploadMedia, type LocalMedia } from './localMedia';

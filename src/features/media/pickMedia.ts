@@ -1,0 +1,42 @@
+import type { PickResult } from '@/services/media-picker/mediaPicker';
+import type { Session } from '@/services/session';
+import { clearSetting, readSetting, writeSetting, type Setting } from '@/services/store';
+import { MEDIA_FORMATS, type UploadTarget } from '@domain/media';
+import { storePickedMedia, type LocalMedia } from './localMedia';
+
+export type PickFailure = 'permissionDenied' | 'videoTooLong' | 'tooLarge' | 'failed';
+
+export type PickOutcome = { status: 'picked'; media: LocalMedia } | { status: 'cancelled' | PickFailure };
+
+/** Names the picker that is open. It remains set only if the system destroyed the app in the meantime. */
+const openPickerKeySetting: Setting<string | null> = { name: 'media/openPickerKey', defaultValue: null };
+
+const activeSessions = new WeakSet<Session>();
+
+export function hasInterruptedPick(session: Session, pickerKey: string): boolean {
+  return !activeSessions.has(session) && readSetting(session.store, openPickerKeySetting) === pickerKey;
+}
+
+/** Runs one pick and stores its file under `target`. It never rejects, and ignores a pick during another. */
+export async function pickMedia(
+  session: Session,
+  target: UploadTarget,
+  pickerKey: string,
+  getResult: () => Promise<PickResult>,
+): Promise<PickOutcome> {
+  if (activeSessions.has(session)) return { status: 'cancelled' };
+  activeSessions.add(session);
+  try {
+    writeSetting(session.store, openPickerKeySetting, pickerKey);
+    const result = await getResult();
+    if (result.status !== 'picked') return result;
+    if (result.media.sizeBytes > MEDIA_FORMATS[result.media.kind].maxSizeBytes) return { status: 'tooLarge' };
+    return { status: 'picked', media: await storePickedMedia(session, target, result.media) };
+  } catch (error) {
+    session.services.crashReporter.reportError(error);
+    return { status: 'failed' };
+  } finally {
+    activeSessions.delete(session);
+    clearSetting(session.store, openPickerKeySetting);
+  }
+}

@@ -1,0 +1,1 @@
+export { StampBadge } from './components/StampBadge';
