@@ -1,0 +1,10 @@
+export { selectChild } from './children';
+export {
+  SelectedChildContext,
+  useChildren,
+  useSelectedChild,
+  useSelectedChildQuery,
+} from './hooks/useChildren';
+export { ChildrenRow } from './components/ChildrenRow';
+export { ChildSwitcher } from './components/ChildSwitcher';
+export { formatChildAge } from './formatChildAge';
