@@ -8,6 +8,8 @@ import type { StampUnlocks } from './stamps';
 export const MAX_PLACE_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 300;
 
+const SAFE_INTEGER_DIGIT_COUNT = 16;
+
 /** Each message is the key of a translation. */
 const adventureDetailsSchema = z.object({
   photoId: z.string().min(1, 'photoRequired').pipe(mediaIdSchema),
@@ -34,12 +36,9 @@ export type AdventureDetails = z.infer<typeof adventureDetailsSchema>;
 export type Adventure = z.infer<typeof adventureSchema>;
 export type DeleteAdventureRequest = z.infer<typeof deleteAdventureRequestSchema>;
 
-/** Orders by date, newest first; on one date, the adventure that was logged last comes first. */
-export function sortAdventures(adventures: Adventure[]): Adventure[] {
-  return [...adventures].sort((first, second) => {
-    if (first.date === second.date) return second.createdAt - first.createdAt;
-    return first.date < second.date ? 1 : -1;
-  });
+/** Sorts as text by date, and within one date by when the adventure was logged. */
+export function getAdventureSortKey({ date, createdAt }: Adventure): string {
+  return `${date}/${String(createdAt).padStart(SAFE_INTEGER_DIGIT_COUNT, '0')}`;
 }
 
 /** Puts the unlocked stamps first, in the order of unlocking. Locked stamps keep the published order. */

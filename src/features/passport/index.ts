@@ -1,1 +1,2 @@
 export { StampBadge } from './components/StampBadge';
+export { PassportScreen } from './screens/PassportScreen';

@@ -1,0 +1,119 @@
+import {
+  Button,
+  createThemedStyles,
+  FieldError,
+  IconTile,
+  radii,
+  Row,
+  spacing,
+  Stack,
+  Text,
+} from '@/design-system';
+import { CameraPermissionNotice, MediaImage, useIsCameraDenied, useMediaPicker } from '@/features/media';
+import { useSession } from '@/services/session';
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface AdventurePhotoFieldProps {
+  childId: string;
+  /** Undefined for a new adventure. */
+  adventureId: string | undefined;
+  /** Empty until a photo is picked. */
+  photoId: string;
+  error: string | undefined;
+  onChange: (photoId: string) => void;
+}
+
+export function AdventurePhotoField({
+  childId,
+  adventureId,
+  photoId,
+  error,
+  onChange,
+}: AdventurePhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { userId } = useSession();
+  const isCameraDenied = useIsCameraDenied();
+  const { openPicker, pickFrom, isPreparing, dialog } = useMediaPicker({
+    target: { purpose: 'adventure', userId, childId },
+    kinds: ['photo'],
+    recoveryKey: adventureId,
+    onPicked: (media) => onChange(media.mediaId),
+  });
+
+  return (
+    <Stack gap="md">
+      {photoId ? (
+        <View>
+          <MediaImage mediaId={photoId} label={t('passport.form.photoLabel')} style={styles.photo} />
+          <Button
+            label={t('passport.form.changePhoto')}
+            icon={Camera}
+            variant="surface"
+            size="medium"
+            isLoading={isPreparing}
+            onPress={openPicker}
+            style={styles.changeButton}
+          />
+        </View>
+      ) : (
+        <>
+          {isCameraDenied && <CameraPermissionNotice />}
+          <Stack gap="md" align="center" style={[styles.prompt, error !== undefined && styles.invalidPrompt]}>
+            {!isCameraDenied && <IconTile icon={ImagePlus} size={56} isRound />}
+            <Stack>
+              <Text variant="subheading" align="center">
+                {t('passport.form.photoPrompt')}
+              </Text>
+              <Text variant="small" color="textSecondary" align="center">
+                {t('passport.form.photoPrivacy')}
+              </Text>
+            </Stack>
+            <Row wrap gap="sm" justify="center">
+              {!isCameraDenied && (
+                <Button
+                  label={t('passport.form.takePhoto')}
+                  icon={Camera}
+                  variant="tonal"
+                  size="medium"
+                  isDisabled={isPreparing}
+                  onPress={() => pickFrom('camera', 'photo')}
+                />
+              )}
+              <Button
+                label={t('passport.form.choosePhoto')}
+                icon={ImageIcon}
+                variant="tonal"
+                size="medium"
+                isLoading={isPreparing}
+                onPress={() => pickFrom('library', 'photo')}
+              />
+            </Row>
+            <FieldError message={error} />
+          </Stack>
+        </>
+      )}
+      {dialog}
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.card },
+  changeButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  prompt: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  invalidPrompt: { borderColor: colors.error },
+}));

@@ -1,0 +1,129 @@
+import { Button, ConfirmDialog, FormTextField, Screen, spacing, type ScreenScrollRef } from '@/design-system';
+import { useSelectedChild } from '@/features/children';
+import { useAppNavigation, type ScreenProps } from '@/features/routes';
+import { DateField } from '@/services/date-picker/DateField';
+import { useDocument } from '@/services/store';
+import { showToast } from '@/services/toast';
+import type { Child } from '@domain/children';
+import { MAX_NOTE_LENGTH, type Adventure } from '@domain/passport';
+import { usePreventRemove } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Controller, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { adventuresCollection } from '../collections';
+import { AdventurePhotoField } from '../components/AdventurePhotoField';
+import { DeletedAdventure } from '../components/DeletedAdventure';
+import { toIsoDate, useAdventureForm } from '../hooks/useAdventureForm';
+
+export function AdventureFormScreen({ route }: ScreenProps<'AdventureForm'>): ReactElement {
+  const adventureId = route.params?.adventureId;
+  const child = useSelectedChild();
+  const adventure = useDocument(adventuresCollection, adventureId ?? '');
+
+  if (adventureId && !adventure) return <DeletedAdventure />;
+  return <AdventureForm key={adventureId ?? child.id} child={child} adventure={adventure} />;
+}
+
+function AdventureForm({ child, adventure }: { child: Child; adventure: Adventure | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const childId = adventure?.childId ?? child.id;
+  const { form, hasChanges, changePhoto, saveDetails, discardChanges } = useAdventureForm(childId, adventure);
+  const [status, setStatus] = useState<'editing' | 'confirmingDiscard' | 'finished'>('editing');
+
+  usePreventRemove(hasChanges && status !== 'finished', () => setStatus('confirmingDiscard'));
+  useEffect(() => {
+    if (status === 'finished') navigation.goBack();
+  }, [status, navigation]);
+
+  function revealPhotoError(errors: FieldErrors): void {
+    if (errors.photoId) scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function submitForm(): Promise<void> {
+    return form.handleSubmit((details) => {
+      saveDetails(details);
+      showToast(t('passport.form.saved'), 'success');
+      setStatus('finished');
+    }, revealPhotoError)();
+  }
+
+  function confirmDiscard(): void {
+    discardChanges();
+    setStatus('finished');
+  }
+
+  return (
+    <Screen
+      title={t(adventure ? 'passport.form.editTitle' : 'passport.form.addTitle')}
+      subtitle={t('passport.form.subtitle', { name: child.name })}
+      onBack={navigation.goBack}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      footer={<Button label={t('passport.form.save')} onPress={submitForm} />}
+    >
+      <Controller
+        control={form.control}
+        name="photoId"
+        render={({ field, fieldState }) => (
+          <AdventurePhotoField
+            childId={childId}
+            adventureId={adventure?.id}
+            photoId={field.value}
+            error={fieldState.error && t('passport.form.errors.photoRequired')}
+            onChange={changePhoto}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('passport.form.date')}
+            value={parseISO(field.value)}
+            maximumDate={new Date()}
+            error={fieldState.error && t('passport.form.errors.date')}
+            onChange={(date) => field.onChange(toIsoDate(date))}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="place"
+        label={t('passport.form.place')}
+        placeholder={t('passport.form.placePlaceholder')}
+        icon={MapPin}
+        errorMessage={t('passport.form.errors.placeTooLong')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('note')}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('passport.form.note')}
+        placeholder={t('passport.form.notePlaceholder')}
+        characterLimit={MAX_NOTE_LENGTH}
+        errorMessage={t('passport.form.errors.noteTooLong')}
+        multiline
+      />
+      <ConfirmDialog
+        isVisible={status === 'confirmingDiscard'}
+        isDestructive
+        title={t('passport.form.discardTitle')}
+        message={t('passport.form.discardMessage')}
+        confirmLabel={t('passport.form.discard')}
+        cancelLabel={t('passport.form.keepEditing')}
+        onConfirm={confirmDiscard}
+        onCancel={() => setStatus('editing')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });
