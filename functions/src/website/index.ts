@@ -1,0 +1,1 @@
+export { handleWebsiteEvent } from './handleWebsiteEvent';
