@@ -1,0 +1,3 @@
+export * from './nearest';
+export * from './towns';
+export * from './types';
