@@ -1,0 +1,4 @@
+import type { FeatureModule } from '@/features/featureModule';
+import { startPoolSync } from './poolCatalog';
+
+export const poolsFeature: FeatureModule = { startSync: startPoolSync };

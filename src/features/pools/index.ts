@@ -1,0 +1,1 @@
+export { PoolMapPane } from './components/PoolMapPane';

@@ -1,0 +1,36 @@
+export const poolsTranslations = {
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  searchLabel: 'Search for a town',
+  clearSearch: 'Clear the search',
+  useMyLocation: 'Use my location',
+  noTownTitle: 'No town found',
+  noTownMessage: 'Check the spelling, try its English or local name, or search for a larger town nearby.',
+  townsErrorMessage: 'We couldn’t open the list of towns.',
+  denied: {
+    title: 'Where do you swim?',
+    message:
+      'Location is off for Paddlekin, so type your town above. If you turn it on, your position stays on this device.',
+    action: 'Turn on location',
+  },
+  unavailable: {
+    title: 'We can’t find you',
+    message: 'Check that location is switched on, or type your town above.',
+    action: 'Try again',
+  },
+  nearYou: 'Nearest to you',
+  nearTown: 'Nearest to {{town}}',
+  noneNearbyTitle: 'No pools within 50 km yet',
+  noneNearbyMessage: 'The nearest one we know is {{name}}, {{distance}} away.',
+  pinLabel: 'Pin: {{name}}, {{distance}}',
+  distanceAway: '{{distance}} away',
+  directions: 'Directions',
+  directionsTo: 'Directions to {{name}}',
+  directionsFailed: 'We couldn’t open your maps app.',
+  checkBeforeVisit:
+    'Distances are in a straight line. Check opening times and the water temperature with the pool before you go.',
+  sources: 'Data sources',
+  poolSources: 'Pools',
+  townSources: 'Towns',
+  townCredit: 'GeoNames (geonames.org), CC BY 4.0',
+} as const;
