@@ -1,0 +1,4 @@
+import type { FeatureModule } from '@/features/featureModule';
+import { accountScreens } from './navigation';
+
+export const accountFeature: FeatureModule = { screens: accountScreens };

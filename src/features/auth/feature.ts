@@ -1,0 +1,4 @@
+import type { FeatureModule } from '@/features/featureModule';
+import { authScreens } from './navigation';
+
+export const authFeature: FeatureModule = { screens: authScreens };

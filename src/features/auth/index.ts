@@ -1,0 +1,2 @@
+export { EMAIL_INPUT_PROPS } from './emailInputProps';
+export { NotMemberScreen } from './screens/NotMemberScreen';

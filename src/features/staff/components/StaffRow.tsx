@@ -1,0 +1,21 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/design-system';
+import { useAppNavigation } from '@/features/routes';
+
+export function StaffRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const reviewCount = 0;
+
+  return (
+    <ListRow
+      icon={ShieldCheck}
+      tone="success"
+      title={t('staff.title')}
+      value={reviewCount ? t('staff.reviewCount', { count: reviewCount }) : undefined}
+      onPress={() => navigation.navigate('Staff')}
+    />
+  );
+}

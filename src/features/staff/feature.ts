@@ -1,0 +1,4 @@
+import type { FeatureModule } from '@/features/featureModule';
+import { staffScreens } from './navigation';
+
+export const staffFeature: FeatureModule = { screens: staffScreens };

@@ -1,0 +1,1 @@
+export { StaffRow } from './components/StaffRow';

@@ -1,0 +1,2 @@
+export { SubscriptionBanner } from './components/SubscriptionBanner';
+export { SubscriptionRow } from './components/SubscriptionRow';
