@@ -1,0 +1,2 @@
+export { deleteEvent } from './deleteEvent';
+export { saveEvent } from './saveEvent';

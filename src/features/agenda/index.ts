@@ -1,0 +1,3 @@
+export { AgendaEditorPane } from './components/AgendaEditorPane';
+export { AgendaPane } from './components/AgendaPane';
+export { NextEventCard } from './components/NextEventCard';
