@@ -1,3 +1,4 @@
+import { EMERGENCY_CUE_WEIGHT, SYMPTOM_CUES, TONE_CUES, type Cue } from './cues';
 import { DENIAL, LOOKALIKES } from './lookalikes';
 import { normalizeText } from './normalizeText';
 import { COMBINED_SIGNS, CRITICAL_SIGNS } from './signs';
@@ -9,10 +10,19 @@ function removeLookalikes(text: string): string {
   return LOOKALIKES.reduce((result, lookalike) => result.replace(lookalike, '.'), text);
 }
 
-function isAffirmed(text: string, sign: RegExp): boolean {
-  return Array.from(text.matchAll(sign)).some(
+function isAffirmed(text: string, pattern: RegExp): boolean {
+  return Array.from(text.matchAll(pattern)).some(
     ({ index }) => !DENIAL.test(text.slice(Math.max(0, index - DENIAL_WINDOW_LENGTH), index)),
   );
+}
+
+function sumCueWeights(text: string, cues: Cue[]): number {
+  return cues.reduce((sum, cue) => sum + (isAffirmed(text, cue.pattern) ? cue.weight : 0), 0);
+}
+
+function hasEnoughCues(text: string): boolean {
+  const symptomWeight = sumCueWeights(text, SYMPTOM_CUES);
+  return symptomWeight > 0 && symptomWeight + sumCueWeights(text, TONE_CUES) >= EMERGENCY_CUE_WEIGHT;
 }
 
 /**
@@ -23,8 +33,7 @@ export function isEmergency(text: string): boolean {
   const statement = removeLookalikes(normalizeText(text));
   return (
     CRITICAL_SIGNS.some((sign) => isAffirmed(statement, sign)) ||
-    COMBINED_SIGNS.some(
-      ([context, symptom]) => isAffirmed(statement, context) && isAffirmed(statement, symptom),
-    )
+    COMBINED_SIGNS.some((parts) => parts.every((part) => isAffirmed(statement, part))) ||
+    hasEnoughCues(statement)
   );
 }

@@ -7,6 +7,7 @@ const HAZARD = '(drown*|chok*|hypothermia|water intoxication|heat ?stroke)';
 export const LOOKALIKES = [
   // Breathing as a swimming skill.
   compilePattern(
+    `${NOT} breath(e|ing) (when|while|as) (he|she|they) (roll*|turn*|swim*|kick*|does|do|glid*|paddl*)`,
     `breath(e|es|ing)? (out(?! of)|(to|on|from) ~ sides?|sideways|through ~ (nose|mouth)|bilateral*|every \\w+ strokes?)`,
     `breath(e|es|ing)? ~ (in|during|for|on|doing|with|between) ~ ${STROKE}`,
     `${STROKE} ~ breath(e|ing)|(side|bilateral|rhythmic) breathing|breath(ing)? (technique|timing|pattern|rhythm|control|hold*|drills?|exercises?)`,
@@ -20,7 +21,7 @@ export const LOOKALIKES = [
     '(ankles?|feet|foot|wrists?|toes|knees|hair)( (be|are|is|go|too|so|nice|and|stay|look|very|really|loose)){0,4} (floppy|limp)',
     '(loose|relaxed|soft|nice) (and |or )?(floppy|limp)|(floppy|limp) (and |or )?(loose|relaxed|straight|stiff)',
     `(should|meant to|supposed to) ~ (be|go|stay) (floppy|limp)|(legs|arms) (go|are|just go|hang) (floppy|limp)`,
-    `(not|${BARELY}) moving (forwards?|anywhere|along|through|much when|(his|her|their) (legs|arms|feet)|on|up|past)`,
+    `(not|${BARELY}) (move|moving) (at all )?(forwards?|anywhere|along|through|much when|(his|her|their) (legs|arms|feet)|on|up|past)`,
     `(respond*|react*) (well )?to ~ (cues?|signal|words?|songs?|instructions?|count*|games?|praise|emails?|messages?|texts?)`,
     '(arms?|legs?|float|shape|starfish|glide|arrow|streamline|pool|tent|tower) ~ collaps*',
   ),
@@ -28,7 +29,7 @@ export const LOOKALIKES = [
   compilePattern(
     `${COLOUR} (\\w+ )?(float*|noodle|woggle|toys?|ducks?|goggles|hat|cap|towel|cup|ball|rings?|armbands?|costume|swimsuit|flags?|board|kickboard|mat|nappy|bead|paint|dye|cheese|screen|hair|sky|whale|shirt|dress|light)`,
     `(water|pool|hair|sky|screen|bath|tiles?|paint|sea) (has |is |keeps )?(turn*|go*|went|look*) (\\w+ )?${COLOUR}`,
-    'out of the blue|(until|till) ~ blue in the face|(feel*|baby) blues?',
+    'out of the blue|blue murder|breaks my heart|heart failure|(until|till) ~ blue in the face|(feel*|baby) blues?',
   ),
   // Idioms.
   compilePattern(
@@ -41,7 +42,7 @@ export const LOOKALIKES = [
   ),
   // Prevention and general knowledge.
   compilePattern(
-    `(prevent*|avoid*|reduc*|risks?|chances?|danger|protect*|safe from|fear|phobia|nightmares?|signs?|symptoms?|statistics|read*|heard|warning*) ~ ${HAZARD}`,
+    `(prevent*|avoid*|reduc*|risks?|chances?|danger|protect*|safe from|fear|phobia|nightmares?|dream*|signs?|symptoms?|statistics|read*|heard|warning*) ~ ${HAZARD}`,
     `(stop|keep|save) ${CHILD} (from )?${HAZARD}|(scared|afraid|terrified|frightened|anxious|worr*|paranoid) (of|about) ~ ${HAZARD}`,
     `what (is|are|does) (dry |secondary |delayed )?${HAZARD}|is (dry|secondary|delayed) drowning|drown* (proof*|prevention|risk)`,
     '(i|husband|wife|partner|mum|mom|dad) (nearly|almost) drowned|(nearly|almost) drowned (as a|when i)',

@@ -4,7 +4,7 @@ const KEYWORDS =
   vomited unconscious conscious consciousness unresponsive responding responsive collapsed fainted lifeless
   floppy lethargic drowsy sleepy confused seizure convulsing convulsions twitching drowning drowned swallowed
   inhaled chlorine chemical chemicals bleach battery bleeding swollen swelling allergic ambulance emergency
-  hospital purple stopped underwater hypothermia concussion`.split(/\s+/);
+  hospital purple stopped underwater hypothermia concussion shallow`.split(/\s+/);
 
 /** Correct words that are one edit away from a keyword. */
 const KEYWORD_NEIGHBOURS = new Set(
@@ -14,7 +14,7 @@ const KEYWORD_NEIGHBOURS = new Set(
   stitching twitchy frowning frowned crowning crowned browning browned downing downed droning drowns swallows
   wallowed inhale inhales inhaler batter buttery batters pattery breeding blending bleeping spelling smelling
   selling dwelling welling swilling shelling swellings stomped stooped topped shopped stepped slopped swopped
-  stopper straggling snuggling strangling collapse collapses purpose`.split(/\s+/),
+  stopper straggling snuggling strangling collapse collapses purpose swallow shallows shadow`.split(/\s+/),
 );
 
 /** Spellings by ear, which are too far from the word for a single edit. */
@@ -22,7 +22,7 @@ const PHONETIC_SPELLINGS: [RegExp, string][] = [
   [/\b[ui]n ?con[sct]+h?[ieou]+n?[sc]+e?\b/g, 'unconscious'],
   [/\b(un|non) ?res?pon[sc]\w*/g, 'unresponsive'],
   [/\b[sc][eia]+[zs]+[ieu]+re?s?\b/g, 'seizure'],
-  [/\bbr[ei]+a?(th|v|f)e?(ing?|n|g)\b/g, 'breathing'],
+  [/\bbr[ei]+a?(th|v)e?(ing?|n|g)\b/g, 'breathing'],
   [/\b(breeth|breth|breave)e?\b/g, 'breathe'],
   [/\b(co(ff?|u?gh?)|caugh)(ing?|n)\b/g, 'coughing'],
   [/\bcho(ck|ak|ke?)(ing?|n)\b/g, 'choking'],

@@ -1,21 +1,21 @@
 import { BARELY, CHILD, COLOUR, compilePattern, NOT, SUBJECT, VOMITING } from './patterns';
 
 const BREATHING = compilePattern(
-  `(${NOT}|${BARELY}|no|stop|stop(s|ped)|quit)( (seem|seems|appear|to|be|been|really|even|still|started|start)){0,4} breath(e|ing)?`,
+  `(${NOT}|${BARELY}|no|stop*|quit)( (seem|seems|appear|to|be|been|really|even|still|started|start)){0,4} breath(e|ing)?`,
   `(${NOT}|if|whether) (sure|think|tell|know|see|feel|hear|find) ~ (breathing|breaths?|pulse|heartbeat)`,
   `${NOT} (tell|sure|know) (if|whether) ~ breathing`,
   `(struggl*|fighting|trouble|difficult*|labou?ring|straining|working ~ hard|hard time|effort) ~ (breath*|air)`,
   `(cannot|not) (seem to )?(catch*|get*|tak(e|ing|en)) (his|her|their|a|any|enough)( \\w+)? (breath|air)`,
   'breath(ing|s|es)? ~ (labou?red|shallow*|rapid*|irregular*|noisy|noisily|raspy|rattl*|crackl*|gurgl*|strange*|weird*|funny|odd|oddly|ragged|erratic*|abnormal*|stopp(ed|ing)|stops|whistl*|squeak*)',
-  'breathing ~ (fast|faster|quick*|heavy|heavily|hard|slow|slowly|wrong|worse|wet|off|not (right|normal))',
+  'breathing ~ (fast|faster|quick*|heavy|heavily|hard|slow*|wrong|worse|wet|off|not (right|normal))',
   '(labou?red|shallow|rapid|fast|irregular|noisy|raspy|rattl*|crackl*|gurgl*|strange|weird|funny|heavy|ragged) breath(ing|s)',
   '(noises?|sounds?|whistl*|rattl*|crackl*|gurgl*|squeak*|hurts|pauses|gaps) (\\w+ ){0,2}(when|with|as|while|every|each|to|between|in) ~ breath*',
   'gasping|gasps? for (air|breath)|wheez*|stridor|grunting|short(ness)? of breath|asthma attack',
   '(ribs?|ribcage|chest|tummy|stomach|belly|neck|throat|skin) ~ (suck*|cav(e|es|ing)|tugg*|pulling|drawing) in|retractions?',
   '(suck*|pull*|draw*) in ~ (ribs?|ribcage)|nostrils ~ flar*',
-  `chest ~ (${NOT} (mov*|ris*)|hurts?|pains?|tight|rattl*|crackl*|gurgl*|heaving)|(pain|tightness) in ~ chest`,
+  `chest ~ (${NOT} (mov*|ris*|going)|hurts?|pains?|tight|rattl*|crackl*|gurgl*|heaving)|(pain|tightness) in ~ chest`,
   '(no|weak|faint) (pulse|heartbeat|signs? of life)|heart ~ stopped|cardiac|heart attack',
-  '(froth*|foam(ing|y)?) ~ (mouth|nose|lips)|(cough*|bringing|spitting|vomit*) ~ (blood|froth*|foam*)|pink (froth*|foam*)',
+  '(froth*|foam(ing|y)?) ~ (his |her )?(mouth|nose|lips)|(cough*|bringing|spitting|vomit*) ~ (blood|froth*|foam*)|pink (froth*|foam*)',
 );
 
 const SKIN_COLOUR = compilePattern(
@@ -27,10 +27,10 @@ const SKIN_COLOUR = compilePattern(
 );
 
 const CONSCIOUSNESS = compilePattern(
-  `unconscious|unresponsive|(${NOT}|${BARELY}|semi|half) (conscious|responsive|alert)|(los*|out of) consciousness`,
+  `unconscious|unresponsive|(${NOT}|${BARELY}|semi|half) (conscious|responsive|alert|awake)|(los*|out of) consciousness`,
   'pass(ed|es|ing) out|black(ed|ing) out|faint(ed|ing|s)|collaps(ed|ing)|keeled over|out cold|lifeless|motionless|coma',
   `knocked (\\w+self |him |her )?out|(is|hes|shes|looks?|be) (dead|dying)`,
-  `(${NOT}|${BARELY}|stopped) (really |even |properly )?(respond*|react*|stir*|com(e|ing) (round|around))|no (response|reaction)`,
+  `(${NOT}|${BARELY}|stopped) (really |even |properly )?(respond*|react*|stir*|com(e|ing) (round|around))|(no|cannot get (a|any)) (response|reaction)`,
   `(${NOT}|${BARELY}|hard to|harder to|difficult to|struggling to|trouble|impossible to)( (seem|to|get|really|even|properly|fully|be|${CHILD})){0,4} (wake|waking|woken|rouse|roused|awaken)`,
   `(${NOT}|${BARELY}|struggling to) (stay*|keep*) ~ awake|(cannot|${BARELY}) keep ~ eyes open|drifting in and out`,
   `${SUBJECT}( is)? (not|${BARELY}|stopped) moving`,
@@ -54,13 +54,14 @@ const DROWNING = compilePattern(
   'drowned|drowning',
   `(found|finding|spotted|discovered) ${CHILD} ~ (face ?down|underwater|floating|submerged|bottom|in the (pool|pond|water|hot tub|lake|river|canal))`,
   `(pulled|dragged|fished|got|rescued) ${CHILD} ~ (bottom|pond|canal|river)`,
+  '(pulled|dragged|fished|rescued) (out of|from) ~ (pool|water|lake|sea|pond|river|canal|bath|tub)',
   `(${SUBJECT}|lying) (is |was )?(at|on) the bottom`,
   '(swept|washed|carried|dragged|blown|drifting|drifted|pulled) (out|away|off) ~ (sea|current|tide|waves?|rip|river|shore)|swept (out|away)|(caught|stuck) in ~ (rip|riptide|current)',
   '(stuck|trapped|caught|sucked|tangled) ~ (drain|filter|suction|pool cover|underwater)|through the ice',
-  `cannot (find|see) ${CHILD} ~ (water|sea|pool|lake|river|beach|anywhere)|(${SUBJECT}|is|gone|went) missing`,
-  `(has not|not|never) (come|came) (back )?up (yet|again)|still (not come up|underwater and)`,
+  `cannot (find|see) ${CHILD}( [\\w.]+){0,6} (water|sea|pool|lake|river|beach|anywhere)|(${SUBJECT}|is|gone|went) missing`,
+  `not (come|came) (back )?up(?= yet| again| \\.|$)|never came (back )?up|still (not come up|underwater and)`,
   '(underwater|under|submerged|face ?down) ~ (minutes?|mins?)|not (know|sure) how long ~ (under|underwater|in there|face ?down)',
-  '(water|fluid) (in|on|into) ~ lungs?',
+  '(water|fluid) ~ (his |her )?lungs?',
 );
 
 const INJURY = compilePattern(
@@ -71,7 +72,7 @@ const INJURY = compilePattern(
   '(blood|bleeding|clear fluid) ~ (from|out of) ~ (ears?|head)',
   '(broken?|snapped|fractured|dislocated) ~ (arm|leg|neck|wrist|ankle|bone|shoulder|collarbone)|bone ~ sticking',
   '(arm|leg|wrist|ankle) ~ (broken|deformed|(wrong|funny|weird|odd) angle)',
-  'scald(ed|s)?|(burn(ed|t|s)?|skin) ~ (blister*|peeling off|hot (water|tap))|electrocut*|electric shock',
+  'scald(ed|s)?|(burn(ed|t|s)?|skin) ~ (blister*|peeling off)|burn(ed|t)( \\w+){0,5} hot|electrocut*|electric shock',
 );
 
 const ILLNESS = compilePattern(
@@ -138,7 +139,7 @@ const AFTER_WATER_SYMPTOM = compilePattern(
 );
 
 const HEAD_IMPACT = compilePattern(
-  '(hit|hits|bang*|bump*|knock*|smack*|whack*|crack*|bash*|struck|slam*|smash*|hurt|landed|fell|blow|kicked|cut) ~ (head|forehead|temple|neck)',
+  '(hit|hits|bang*|bump*|knock*|smack*|whack*|crack*|bash*|struck|slam*|smash*|hurt|landed|fell|blow|kicked|cut) ~ (of (his|her) )?(head|forehead|temple|neck)',
   '(head|forehead) ~ (hit|bump|bang*|knock|smack*)|head ?first|(fell|slipped) ~ (tiles?|concrete|steps|deck|poolside|floor)|dived? ~ shallow',
 );
 

@@ -1,0 +1,56 @@
+import { hasCourseAccess } from '@domain/access';
+import {
+  askQuestionRequestSchema,
+  countQuestion,
+  DAILY_QUESTION_LIMIT,
+  type Answer,
+  type Question,
+  type QuestionQuota,
+} from '@domain/ask';
+import { isEmergency } from '@domain/emergency';
+import { randomUUID } from 'node:crypto';
+import { createRefusal, defineMemberCallable } from '../shared/defineCallable';
+import { getUserRef, readDocument } from '../shared/firestore';
+import { loadEntitlements } from '../shared/loadEntitlements';
+import { requireChild } from '../shared/requireChild';
+import { updateWithPrecondition } from '../shared/updateWithPrecondition';
+import { answerFromCourse, EMERGENCY_ANSWER } from './answers';
+import { loadCourseIndex } from './loadCourseIndex';
+
+async function findAnswer(userId: string, text: string): Promise<Answer> {
+  if (isEmergency(text)) return EMERGENCY_ANSWER;
+  const [index, entitlements] = await Promise.all([loadCourseIndex(), loadEntitlements(userId)]);
+  return answerFromCourse(index, text, (courseId) => hasCourseAccess(entitlements, courseId, Date.now()));
+}
+
+/** Returns false when the day's limit has been reached. */
+function reserveQuota(userId: string, questionId: string): Promise<boolean> {
+  const quotaRef = getUserRef(userId).collection('quotas').doc('questions');
+  return updateWithPrecondition<QuestionQuota, boolean>(quotaRef, (quota) => {
+    const data = countQuestion(quota, questionId, Date.now());
+    return data ? { data, result: true } : { result: false };
+  });
+}
+
+export const askQuestion = defineMemberCallable(
+  askQuestionRequestSchema,
+  async ({ text, childId, questionId }, { userId }): Promise<Question> => {
+    const id = questionId ?? randomUUID();
+    const questionRef = getUserRef(userId).collection('questions').doc(id);
+    const storedQuestion = await questionRef.get();
+    if (storedQuestion.exists) return readDocument<Question>(storedQuestion);
+
+    // The answer comes first, so that a failure to find one costs no question.
+    const answer = await findAnswer(userId, text);
+    const question: Question = { id, childId: childId ?? null, text, ...answer, createdAt: Date.now() };
+    if (childId) await requireChild(userId, childId);
+
+    if (await reserveQuota(userId, id)) await questionRef.set(question);
+    else if (answer.kind !== 'emergency') {
+      const message = `User ${userId} has asked ${DAILY_QUESTION_LIMIT} questions on this UTC day`;
+      throw createRefusal('resource-exhausted', 'questionLimitReached', message);
+    }
+    return question;
+  },
+  { memory: '512MiB' },
+);
