@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Exercise } from './catalog';
 import { idSchema } from './ids';
+import { mediaAttachmentSchema } from './media';
 import { timeZoneSchema } from './timeZones';
 
 export const MAX_DIPLOMA_NAME_LENGTH = 60;
@@ -24,12 +25,7 @@ export const diplomaNameSchema = z.object({
     .max(MAX_DIPLOMA_NAME_LENGTH, 'nameTooLong'),
 });
 
-const testClipSchema = z.object({
-  exerciseKey: idSchema,
-  mediaId: z.string(),
-  thumbnailMediaId: z.string().nullable(),
-  durationSec: z.number().nonnegative(),
-});
+const testClipSchema = z.object({ exerciseKey: idSchema, media: mediaAttachmentSchema });
 
 export const submitTestRequestSchema = diplomaNameSchema.extend({
   childId: idSchema,
@@ -105,12 +101,15 @@ export function getTestStatus(
   return submission.status;
 }
 
-export function findMissingExercises(exercises: Exercise[], clips: { exerciseKey: string }[]): Exercise[] {
-  return exercises.filter((exercise) => !clips.some((clip) => clip.exerciseKey === exercise.key));
+export function findMissingExercises(exercises: Exercise[], clips: TestClip[]): Exercise[] {
+  return exercises.filter((exercise) => !findClip(clips, exercise.key));
 }
 
-export function getClipMediaIds(clips: TestClip[]): string[] {
-  return clips.flatMap(({ mediaId, thumbnailMediaId }) =>
-    thumbnailMediaId ? [mediaId, thumbnailMediaId] : [mediaId],
-  );
+export function findClip(clips: TestClip[], exerciseKey: string): TestClip | undefined {
+  return clips.find((clip) => clip.exerciseKey === exerciseKey);
+}
+
+/** Returns one clip per exercise that has any, in exercise order, preferring the first in `clips`. */
+export function selectExerciseClips(exercises: Exercise[], clips: TestClip[]): TestClip[] {
+  return exercises.flatMap((exercise) => findClip(clips, exercise.key) ?? []);
 }

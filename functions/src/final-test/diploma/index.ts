@@ -1,0 +1,2 @@
+export { findUnsupportedCharacters } from './fonts';
+export { getDiplomaTitle, renderDiploma } from './renderDiploma';

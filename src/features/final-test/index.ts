@@ -1,0 +1,3 @@
+export { FinalTestRow } from './components/FinalTestRow';
+export { TestReviewPane } from './components/TestReviewPane';
+export { useReviewQueueCount } from './hooks/useReviewQueue';
