@@ -15,7 +15,7 @@ export const SWIM_LEVELS = ['newToWater', 'goesUnder', 'floats', 'swims'] as con
 export type SwimLevel = (typeof SWIM_LEVELS)[number];
 
 // Each message in these schemas is the key of a translation.
-const clockTimeSchema = z.iso.time({ precision: -1, error: 'timeInvalid' });
+const clockTimeSchema = z.iso.time({ precision: -1, error: 'timeRequired' });
 
 export const workshopDetailsSchema = z.object({
   /** The code by which the website's ticket events name the workshop. */
@@ -134,4 +134,44 @@ export function mergeTicketEvent(
     child: isSameBooking ? ticket.child : null,
     slot: isSameBooking ? ticket.slot : null,
   };
+}
+
+export const TICKET_SORT_ORDERS = ['age', 'level', 'slot'] as const;
+
+export type TicketSortOrder = (typeof TICKET_SORT_ORDERS)[number];
+
+function compareSlots(first: Slot, second: Slot): number {
+  const [firstKey, secondKey] = [getSlotKey(first), getSlotKey(second)];
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+}
+
+/** Equal for equal slots, and ordered by time and then by group. */
+export function getSlotKey({ startTime, groupName }: Slot): string {
+  return `${startTime} ${groupName}`;
+}
+
+function compareTickets(first: Ticket, second: Ticket, order: TicketSortOrder): number {
+  if (order === 'slot') {
+    const slotDifference =
+      first.slot && second.slot
+        ? compareSlots(first.slot, second.slot)
+        : Number(!second.slot) - Number(!first.slot);
+    if (slotDifference !== 0) return slotDifference;
+  }
+  if (!first.child || !second.child) return Number(!first.child) - Number(!second.child);
+  const levelDifference =
+    SWIM_LEVELS.indexOf(first.child.swimLevel) - SWIM_LEVELS.indexOf(second.child.swimLevel);
+  return order === 'level' && levelDifference !== 0
+    ? levelDifference
+    : first.child.ageMonths - second.child.ageMonths;
+}
+
+/** Age breaks ties. Tickets without a slot come first in slot order, and those without details last. */
+export function sortTickets(tickets: Ticket[], order: TicketSortOrder): Ticket[] {
+  return [...tickets].sort((first, second) => compareTickets(first, second, order));
+}
+
+export function listDistinctSlots(tickets: Ticket[]): Slot[] {
+  const slots = tickets.flatMap((ticket) => ticket.slot ?? []);
+  return [...new Map(slots.map((slot) => [getSlotKey(slot), slot])).values()].sort(compareSlots);
 }

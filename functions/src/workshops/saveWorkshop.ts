@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createRefusal, defineStaffCallable } from '../shared/defineCallable';
 import { firestore, readDocument } from '../shared/firestore';
 import { updateWithPrecondition } from '../shared/updateWithPrecondition';
-import { buildWorkshop } from './buildWorkshop';
+import { resolveWorkshop } from './resolveWorkshop';
 import { requireWorkshop, ticketsCollection, workshopsCollection } from './documents';
 
 async function createWorkshop(workshop: Workshop): Promise<void> {
@@ -32,7 +32,7 @@ async function updateWorkshop(workshop: Workshop): Promise<void> {
 }
 
 export const saveWorkshop = defineStaffCallable(saveWorkshopRequestSchema, async (request) => {
-  const workshop = buildWorkshop(request.workshop);
+  const workshop = resolveWorkshop(request.workshop);
   await (request.isNew ? createWorkshop(workshop) : updateWorkshop(workshop));
   return workshop;
 });

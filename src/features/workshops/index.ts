@@ -1,0 +1,2 @@
+export { WorkshopSlotsPane } from './components/WorkshopSlotsPane';
+export { WorkshopsRow } from './components/WorkshopsRow';

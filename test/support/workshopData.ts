@@ -1,0 +1,20 @@
+import type { Ticket, Workshop } from '@domain/workshops';
+import { randomUUID } from 'node:crypto';
+import { firestore } from './admin';
+import { buildTicket, buildWorkshop } from './workshopBuilders';
+
+export async function createWorkshop(overrides: Partial<Workshop> = {}): Promise<Workshop> {
+  const workshop = buildWorkshop({ id: randomUUID(), ...overrides });
+  await firestore.doc(`workshops/${workshop.id}`).set(workshop);
+  return workshop;
+}
+
+export async function createTicket(workshop: Workshop, overrides: Partial<Ticket> = {}): Promise<Ticket> {
+  const ticket = buildTicket({ id: randomUUID(), workshopId: workshop.id, ...overrides });
+  await firestore.doc(`tickets/${ticket.id}`).set(ticket);
+  return ticket;
+}
+
+export async function readTicket(ticketId: string): Promise<Ticket | undefined> {
+  return (await firestore.doc(`tickets/${ticketId}`).get()).data() as Ticket | undefined;
+}
