@@ -1,0 +1,1 @@
+export { BeadChain } from './components/BeadChain';

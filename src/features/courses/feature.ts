@@ -1,0 +1,3 @@
+import type { FeatureModule } from '@/features/featureModule';
+
+export const coursesFeature: FeatureModule = {};

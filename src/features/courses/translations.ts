@@ -1,0 +1,20 @@
+export const coursesTranslations = {
+  title: 'Route',
+  stages: 'Stages',
+  stageName: 'Stage {{number}}, {{title}}',
+  courseProgress: 'Course {{number}} · {{doneCount}} of {{lessonCount}} done',
+  courseName: 'Course {{number}} · {{title}}',
+  owned: 'Owned',
+  youAreHere: 'You are here',
+  position: '{{position}} of {{duration}}',
+  statuses: {
+    done: 'Done · {{duration}}',
+    upNext: 'Up next · {{duration}}',
+    open: 'To do · {{duration}}',
+    locked: 'Locked · {{duration}}',
+  },
+  subscribeOrBuy: 'Subscribe or buy',
+  subscribeOrBuyCourse: 'Subscribe or buy {{title}}',
+  emptyTitle: 'No lessons here yet',
+  emptyMessage: 'The instructor hasn’t added lessons to this stage. Try another stage for now.',
+} as const;

@@ -1,0 +1,26 @@
+export const homeTranslations = {
+  beadCount: '{{earnedCount}} of {{total}} beads',
+  chainOwner: '{{name}}’s water confidence',
+  nowPractising: 'Now practising:',
+  notStarted: 'The first bead is waiting in the water.',
+  complete: 'Every bead earned. What a swimmer!',
+  more: 'More',
+  moreWithUnread_one: 'More, {{count}} new reply',
+  moreWithUnread_other: 'More, {{count}} new replies',
+  latestStamp: 'Latest passport stamp',
+  lesson: {
+    overlines: { first: 'First lesson', resume: 'Continue lesson', next: 'Next lesson' },
+    actions: { first: 'Start', resume: 'Continue', next: 'Start' },
+    continueName: 'Continue lesson, {{title}}, {{time}}',
+    startName: 'Start lesson, {{title}}, {{time}}',
+    position: '{{position}} of {{duration}}',
+    duration: '{{duration}} video',
+    numbering: 'Course {{courseNumber}} · Lesson {{lessonNumber}} of {{lessonCount}}',
+  },
+  finished: {
+    allLessonsTitle: 'Every lesson done',
+    allLessonsMessage: 'Ready for the diploma? Film the final test.',
+    ownedLessonsTitle: 'Your lessons are all done',
+    ownedLessonsMessage: 'Watch one again, or see what comes next.',
+  },
+} as const;
