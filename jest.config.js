@@ -19,7 +19,9 @@ function createNodeProject(name) {
       '\\.(sql|svg|ttf|yaml)$': '<rootDir>/test/setup/fileTransformer.js',
     },
     // These packages ship ES modules only.
-    transformIgnorePatterns: ['/node_modules/(?!(stemmer|marked|jose|@expo-google-fonts)/)'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@expo-google-fonts|@noble|brotli|dfa|fontkit|jose|linebreak|marked|stemmer|unicode-properties|unicode-trie)/)',
+    ],
   };
 }
 
@@ -30,7 +32,10 @@ const screensProject = {
   testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/setup/screens.ts'],
-  transform: { '\\.mjs$': expoTransform['\\.[jt]sx?$'] },
+  transform: {
+    '\\.mjs$': expoTransform['\\.[jt]sx?$'],
+    '\\.tsv$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|lucide-react-native|marked|standard-navigation))',
     '/node_modules/@react-native/babel-preset/',

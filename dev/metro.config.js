@@ -5,5 +5,6 @@ const SOURCE_DIRECTORIES = ['src', 'domain', 'assets', 'content', 'test/fakes'];
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(...SOURCE_DIRECTORIES.map((name) => path.resolve(__dirname, '..', name)));
+config.resolver.assetExts.push('tsv');
 
 module.exports = config;

@@ -39,13 +39,14 @@ export function appendAction(
   return [...otherActions, { ...change, ...clock, replacedTime: getReplacedTime(serverProgress, change) }];
 }
 
-/** Restamps actions after the server revealed that the device clock is wrong. None is left in the future. */
+/** Restamps actions with the current offset, leaving none in the future. An action that is right is returned itself. */
 export function correctActionTimes(actions: ProgressAction[], clock: DeviceClock): ProgressAction[] {
-  return actions.map((action) => ({
-    ...action,
-    deviceTime: Math.min(action.deviceTime, clock.deviceTime),
-    clockOffsetMs: clock.clockOffsetMs,
-  }));
+  const { deviceTime, clockOffsetMs } = clock;
+  return actions.map((action) =>
+    action.clockOffsetMs === clockOffsetMs && action.deviceTime <= deviceTime
+      ? action
+      : { ...action, deviceTime: Math.min(action.deviceTime, deviceTime), clockOffsetMs },
+  );
 }
 
 function createEntry(action: ProgressAction, updatedAt: number): ProgressEntry {

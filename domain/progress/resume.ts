@@ -14,9 +14,12 @@ export interface ContinueTarget {
 }
 
 /** A finished video restarts from the beginning. */
+export function getRestartedPositionSec(positionSec: number, durationSec: number): number {
+  return positionSec >= durationSec - FINISHED_MARGIN_SEC ? 0 : positionSec;
+}
+
 export function getResumePositionSec(progress: Progress, lesson: Lesson): number {
-  const { positionSec } = getLessonProgress(progress, lesson.id);
-  return positionSec >= lesson.durationSec - FINISHED_MARGIN_SEC ? 0 : positionSec;
+  return getRestartedPositionSec(getLessonProgress(progress, lesson.id).positionSec, lesson.durationSec);
 }
 
 function getLastActivityTime({ openedAt, positionUpdatedAt, doneUpdatedAt }: LessonProgress): number {

@@ -1,3 +1,4 @@
+import '../../dev/emulatorEnvironment';
 import fc from 'fast-check';
 
 // A fixed seed makes every property-based test repeatable. PROPERTY_SEED explores other inputs.

@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.paddlekin';
+
+// Library manifests add these; the app uses the system picker and its own directory.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+const config: ExpoConfig = {
+  name: 'Paddlekin',
+  slug: 'paddlekin',
+  scheme: 'paddlekin',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0A7C8C' },
+    // The offline copy holds photos of children and a sign-in.
+    allowBackup: false,
+    // Without it, Android 12 and later may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    'expo-asset',
+    'expo-font',
+    'expo-sqlite',
+    'expo-video',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FBF5EA',
+        dark: { backgroundColor: '#0C1F28' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Paddlekin uses the camera for passport photos and for clips that you send to your coach.',
+        microphonePermission: 'Paddlekin records sound with the clips that you film for your coach.',
+        photosPermission:
+          'Paddlekin lets you choose photos and clips for the passport, your coach and the community.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Paddlekin uses your location to show pools near you. It never leaves this device.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#08717F' }],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    [
+      '@sentry/react-native/expo',
+      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export const catalogTranslations = { locked: 'Locked' } as const;

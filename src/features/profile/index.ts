@@ -1,0 +1,9 @@
+export {
+  ProfileContext,
+  readProfile,
+  startProfileSync,
+  subscribeToRole,
+  useIsStaff,
+  useProfile,
+  useProfileQuery,
+} from './profile';

@@ -1,0 +1,4 @@
+declare module '*.tsv' {
+  const assetId: number;
+  export default assetId;
+}
