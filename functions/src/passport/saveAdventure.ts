@@ -1,3 +1,4 @@
+import { getMediaPrefix } from '@domain/media';
 import { adventureSchema, type Adventure } from '@domain/passport';
 import { deleteObject, OBJECT_STORAGE_OPTIONS } from '../media/objectStorage';
 import { requireUploadedMedia } from '../media/requireUploadedMedia';
@@ -12,12 +13,14 @@ export const saveAdventure = defineMemberCallable(
   async (adventure, { userId }): Promise<void> => {
     const { id, childId, photoId } = adventure;
     await requireChild(userId, childId);
-    await requireUploadedMedia(photoId, { purpose: 'adventure', userId, childId }, 'photo');
+    const target = { purpose: 'adventure', userId, childId } as const;
 
     if ((await getDeletedAdventuresRef(userId).doc(id).get()).exists) {
-      await deleteObject(photoId);
+      // The late edit has uploaded its photo again.
+      if (photoId.startsWith(getMediaPrefix(target))) await deleteObject(photoId);
       throw createRefusal('not-found', 'adventureDeleted', `Adventure ${id} was deleted`);
     }
+    await requireUploadedMedia(photoId, target, 'photo');
 
     const adventureRef = getAdventuresRef(userId).doc(id);
     const previous = (await adventureRef.get()).data() as Adventure | undefined;
