@@ -28,6 +28,15 @@ export interface Answer {
   isPreview: boolean;
 }
 
+export const EMERGENCY_ANSWER: Answer = {
+  kind: 'emergency',
+  answer:
+    'This may be an emergency. Call emergency services now and do what the call handler says. ' +
+    'Get your child out of the water and stay with them.',
+  lessonIds: [],
+  isPreview: false,
+};
+
 /** The document `users/{userId}/questions/{id}`, and the response of `askQuestion`. */
 export interface Question extends Answer {
   id: string;

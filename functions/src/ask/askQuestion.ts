@@ -3,6 +3,7 @@ import {
   askQuestionRequestSchema,
   countQuestion,
   DAILY_QUESTION_LIMIT,
+  EMERGENCY_ANSWER,
   type Answer,
   type Question,
   type QuestionQuota,
@@ -14,7 +15,7 @@ import { getUserRef, readDocument } from '../shared/firestore';
 import { loadEntitlements } from '../shared/loadEntitlements';
 import { requireChild } from '../shared/requireChild';
 import { updateWithPrecondition } from '../shared/updateWithPrecondition';
-import { answerFromCourse, EMERGENCY_ANSWER } from './answers';
+import { answerFromCourse } from './answerFromCourse';
 import { loadCourseIndex } from './loadCourseIndex';
 
 async function findAnswer(userId: string, text: string): Promise<Answer> {

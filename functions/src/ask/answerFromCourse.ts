@@ -6,15 +6,6 @@ import { isRelevant } from './retrieval/relevance';
 
 const MIN_LINKED_SCORE_RATIO = 0.35;
 
-export const EMERGENCY_ANSWER: Answer = {
-  kind: 'emergency',
-  answer:
-    'This may be an emergency. Call emergency services now and do what the call handler says. ' +
-    'Get your child out of the water and stay with them.',
-  lessonIds: [],
-  isPreview: false,
-};
-
 const NO_MATCH_ANSWER: Answer = {
   kind: 'noMatch',
   answer:

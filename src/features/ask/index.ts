@@ -1,0 +1,1 @@
+export { AskScreen } from './screens/AskScreen';

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Row, Stack, StepList, Text } from '@/design-system';
+import { useServices } from '@/services/services';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { EmergencyPanel } from './EmergencyPanel';
+
+const SIGN_KEYS = ['breathing', 'response', 'colour', 'seizure', 'afterWater', 'head', 'chemicals'] as const;
+const RESCUE_STEP_KEYS = ['call', 'breaths', 'compressions'] as const;
+
+export function FirstAid(): ReactElement {
+  const { t } = useTranslation();
+  const number = useServices().config.emergencyNumber;
+  const rescueSteps = RESCUE_STEP_KEYS.map((key) => ({
+    title: t(`safety.rescue.${key}.title`, { number }),
+    description: t(`safety.rescue.${key}.text`),
+  }));
+
+  return (
+    <>
+      <EmergencyPanel title={t('safety.signsTitle')}>
+        <Stack role="list" gap="xs">
+          {SIGN_KEYS.map((key) => (
+            <Row key={key} role="listitem" gap="sm" align="flex-start">
+              <Text aria-hidden color="error">
+                •
+              </Text>
+              <Stack flex={1}>
+                <Text>{t(`safety.signs.${key}`)}</Text>
+              </Stack>
+            </Row>
+          ))}
+        </Stack>
+        <EmergencyCallButton />
+      </EmergencyPanel>
+      <Card gap="md">
+        <Text role="heading" variant="subheading">
+          {t('safety.rescueTitle')}
+        </Text>
+        <StepList steps={rescueSteps} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EmergencyAdvice } from './components/EmergencyAdvice';
+export { useHasSeenSafety } from './useHasSeenSafety';
