@@ -1,0 +1,74 @@
+import type { Post, PostComment } from '@domain/community';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Card, listContentStyle, QueryView, SkeletonList, Stack, Text } from '@/design-system';
+import { useAppNavigation } from '@/features/routes';
+import { useComments, useRefreshPost } from '../hooks/useCommunityQueries';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { AuthorRow } from './AuthorRow';
+import { ContributionBody } from './ContributionBody';
+import { ContributionMenu } from './ContributionMenu';
+import { PageFooter } from './PageFooter';
+
+function CommentCard({ comment }: { comment: PostComment }): ReactElement {
+  return (
+    <Card role="article" radius="row" gap="xs">
+      <AuthorRow
+        contribution={comment}
+        avatarSize={36}
+        trailing={<ContributionMenu contribution={comment} />}
+      />
+      <ContributionBody contribution={comment} />
+    </Card>
+  );
+}
+
+interface PostThreadProps {
+  post: Post;
+  listRef: Ref<FlatList<PostComment>>;
+}
+
+export function PostThread({ post, listRef }: PostThreadProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const commentsQuery = useComments(post.id);
+  const refreshPost = useRefreshPost();
+  const refreshControl = usePullToRefresh(() => refreshPost(post.id));
+
+  const header = (
+    <Stack gap="xl">
+      <Card gap="sm">
+        <AuthorRow
+          contribution={post}
+          trailing={<ContributionMenu contribution={post} onRemoved={() => navigation.goBack()} />}
+        />
+        <ContributionBody contribution={post} />
+      </Card>
+      <Text role="heading" variant="heading">
+        {t('community.post.comments')}
+      </Text>
+    </Stack>
+  );
+  const placeholder = (
+    <QueryView query={commentsQuery} skeleton={<SkeletonList rowCount={2} rowHeight={104} />}>
+      {() => <Text color="textSecondary">{t('community.post.noComments')}</Text>}
+    </QueryView>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={commentsQuery.data}
+      renderItem={({ item }) => <CommentCard comment={item} />}
+      refreshControl={refreshControl}
+      onEndReached={commentsQuery.isError ? undefined : commentsQuery.fetchNextPage}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={<PageFooter query={commentsQuery} />}
+      contentContainerStyle={listContentStyle}
+    />
+  );
+}

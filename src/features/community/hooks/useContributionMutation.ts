@@ -1,0 +1,27 @@
+import type { ContributionKey } from '@domain/community';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/services/services';
+import { showErrorToast } from '@/services/toast';
+import { useRefreshPost } from './useCommunityQueries';
+
+type FunctionName = 'createComment' | 'deleteContribution' | 'moderateContribution' | 'reportContribution';
+
+/** Calls a function that changes a post or comment, and stays pending until the lists show the change. */
+export function useContributionMutation<Request extends ContributionKey>(
+  functionName: FunctionName,
+  onSuccess?: (request: Request) => void,
+): UseMutationResult<void, Error, Request> {
+  const { t } = useTranslation();
+  const { backend } = useServices();
+  const refreshPost = useRefreshPost();
+
+  return useMutation({
+    mutationFn: (request: Request) => backend.callFunction(functionName, request),
+    onSuccess: async (_result, request) => {
+      onSuccess?.(request);
+      await refreshPost(request.postId);
+    },
+    onError: (error) => showErrorToast(error, { contributionUnavailable: t('community.unavailable') }),
+  });
+}

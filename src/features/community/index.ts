@@ -1,0 +1,2 @@
+export { ModerationPane } from './components/ModerationPane';
+export { CommunityScreen } from './screens/CommunityScreen';
