@@ -8,6 +8,7 @@ export * from './components/Card';
 export * from './components/Chip';
 export * from './components/ConfirmDialog';
 export * from './components/ConnectionBanner';
+export * from './components/DiscardChangesDialog';
 export * from './components/EmptyState';
 export * from './components/ErrorState';
 export * from './components/FieldError';

@@ -21,4 +21,10 @@ export const commonTranslations = {
   needsConnection: 'Needs connection',
   errorTitle: "That didn't load",
   errorMessage: 'Check your connection and try again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 } as const;

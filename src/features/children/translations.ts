@@ -36,12 +36,6 @@ export const childrenTranslations = {
     nameTooLong: 'Use at most {{limit}} characters.',
     birthDate: 'Choose a date that isn’t in the future.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   deletion: {
     action: 'Delete child',
     title: 'Delete {{name}}?',

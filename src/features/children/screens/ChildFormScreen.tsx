@@ -1,13 +1,12 @@
 import type { ChildDetails } from '@domain/children';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '@/design-system';
+import { Button, Screen, DiscardChangesDialog } from '@/design-system';
 import type { ScreenProps } from '@/features/routes';
 import { useSession } from '@/services/session';
 import { addChild, updateChild } from '../children';
 import { ChildFields } from '../components/ChildFields';
 import { DeleteChildButton } from '../components/DeleteChildButton';
-import { DiscardChangesDialog } from '../components/DiscardChangesDialog';
 import { useChildForm } from '../hooks/useChildForm';
 import { useChildren } from '../hooks/useChildren';
 

@@ -1,13 +1,12 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/design-system';
-import { useAppNavigation } from '@/features/routes';
+import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before the screen is left while `hasChanges` is true. */
 export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -21,10 +20,10 @@ export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): R
     <ConfirmDialog
       isDestructive
       isVisible={blockedAction !== null}
-      title={t('children.discard.title')}
-      message={t('children.discard.message')}
-      confirmLabel={t('children.discard.confirm')}
-      cancelLabel={t('children.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />
