@@ -3,7 +3,7 @@ import type { Profile } from '@domain/profile';
 import { extractPurchase, isCustomerInitiated, type WebsiteEvent } from '@domain/websiteEvents';
 import { loadCustomer } from '../account/customers';
 import { createMember, findMemberByEmail } from '../account/members';
-import { getUserRef } from '../shared/firestore';
+import { saveDisplayName } from '../account/updateDisplayName';
 import { applyTicketEvent } from '../workshops/applyTicketEvent';
 import { recordPurchase } from './recordPurchase';
 
@@ -16,7 +16,7 @@ async function findOrCreateMember(event: WebsiteEvent, wasDeleted: boolean): Pro
 
 async function applyToMember(event: WebsiteEvent, member: Profile): Promise<void> {
   if (event.data.name && member.displayName === DEFAULT_DISPLAY_NAME) {
-    await getUserRef(member.id).update({ displayName: event.data.name });
+    await saveDisplayName(member.id, event.data.name);
   }
   if (event.type === 'ticket.bought' || event.type === 'ticket.refunded') {
     await applyTicketEvent(member.id, {

@@ -11,5 +11,5 @@ declare module '@/features/routes' {
 
 export const accountScreens: ScreenDefinition[] = [
   { name: 'More', component: MoreScreen },
-  { name: 'Account', component: AccountScreen },
+  { name: 'Account', component: AccountScreen, path: 'account' },
 ];

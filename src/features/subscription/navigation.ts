@@ -8,5 +8,10 @@ declare module '@/features/routes' {
 }
 
 export const subscriptionScreens: ScreenDefinition[] = [
-  { name: 'Subscription', component: SubscriptionScreen, options: { animation: 'slide_from_bottom' } },
+  {
+    name: 'Subscription',
+    component: SubscriptionScreen,
+    path: 'subscription',
+    options: { animation: 'slide_from_bottom' },
+  },
 ];

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, ListSection, Screen } from '@/design-system';
 import { ChildrenRow } from '@/features/children';
+import { CoachingRow } from '@/features/coaching';
 import { DownloadsRow } from '@/features/downloads';
+import { FinalTestRow } from '@/features/final-test';
 import { useIsStaff } from '@/features/profile';
 import type { ScreenProps } from '@/features/routes';
 import { StaffRow } from '@/features/staff';
@@ -20,6 +22,8 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
     <Screen title={t('account.moreTitle')}>
       <ProfileHeader />
       <ListSection title={t('account.learningSection')}>
+        <CoachingRow />
+        <FinalTestRow />
         <DownloadsRow />
         <WorkshopsRow />
       </ListSection>

@@ -2,12 +2,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/design-system';
+import { useReviewQueueCount } from '@/features/final-test';
 import { useAppNavigation } from '@/features/routes';
 
 export function StaffRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reviewCount = 0;
+  const reviewCount = useReviewQueueCount();
 
   return (
     <ListRow
