@@ -1,0 +1,13 @@
+# The passport's stamps, in order. Keep an id unchanged once families have earned it.
+- { id: first-splash, title: First splash, rule: beadEarned, bead: face }
+- { id: little-diver, title: Little diver, rule: beadEarned, bead: under }
+- { id: up-for-air, title: Up for air, rule: beadEarned, bead: surface }
+- { id: starfish, title: Starfish, rule: beadEarned, bead: floatBelly }
+- { id: sky-gazer, title: Sky gazer, rule: beadEarned, bead: floatBack }
+- { id: otter-roll, title: Otter roll, rule: beadEarned, bead: turn }
+- { id: splashy-legs, title: Splashy legs, rule: beadEarned, bead: legs }
+- { id: glider, title: Glider, rule: beadEarned, bead: glide }
+- { id: explorer, title: Explorer, rule: adventuresCount, count: 1 }
+- { id: five-outings, title: 5 outings, rule: adventuresCount, count: 5 }
+- { id: ten-outings, title: 10 outings, rule: adventuresCount, count: 10 }
+- { id: diploma, title: Diploma, rule: testPassed }
