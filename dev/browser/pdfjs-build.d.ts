@@ -1,0 +1,4 @@
+declare module 'pdfjs-dist/build/*' {
+  const source: string;
+  export default source;
+}

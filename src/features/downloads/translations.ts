@@ -1,0 +1,73 @@
+export const downloadsTranslations = {
+  title: 'Downloads',
+  offlineCount: '{{count}} offline',
+  shortcutHint: 'For the poolside',
+  units: { kilobytes: '{{value}} kB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  storage: {
+    used: '{{size}} on this device',
+    count_one: '{{count}} download, ready without a signal',
+    count_other: '{{count}} downloads, ready without a signal',
+    emptyTitle: 'No signal at the pool?',
+    emptyMessage: 'Whatever you download here opens without a connection.',
+    deleteAll: 'Delete all downloads',
+  },
+  sections: { certificates: 'Certificates', files: 'Workbooks and game guides', videos: 'Lesson videos' },
+  noVideos: {
+    title: 'No videos saved yet',
+    message: 'Download a lesson or a whole course from the route before you set off.',
+    action: 'Choose lessons',
+  },
+  status: {
+    offline: 'Offline',
+    outdated: 'Update available',
+    needsConnection: 'Needs connection',
+    locked: 'Locked',
+    waiting: 'Waiting…',
+    progress: '{{percent}}% of {{size}}',
+  },
+  actions: {
+    download: 'Download {{title}}',
+    cancel: 'Cancel downloading {{title}}',
+    options: 'Options for {{title}}',
+    update: 'Download the new version',
+    share: 'Share or print',
+    delete: 'Delete from this device',
+  },
+  button: {
+    lesson: { download: 'Download · {{size}}', saved: 'Saved offline' },
+    course: { download: 'Download course · {{size}}', saved: 'Course saved offline' },
+    remaining: 'Download the rest · {{size}}',
+    update: 'Update · {{size}}',
+    cancel: '{{percent}}% · Cancel',
+  },
+  confirmDelete: {
+    title: 'Delete “{{title}}” from this device?',
+    allTitle: 'Delete all downloads?',
+    message: 'This frees {{size}}. Your progress stays, and you can download again whenever you like.',
+    confirm: 'Delete',
+  },
+  failures: {
+    offline: {
+      title: 'Needs connection',
+      message: 'This isn’t on your device yet. Connect to the internet to download it.',
+    },
+    diskFull: {
+      title: 'Your device is full',
+      message:
+        'There isn’t room for another {{size}}. Delete some downloads or free up space, then try again.',
+    },
+    locked: { title: 'This is part of a course', message: 'Subscribe or buy the course to open it.' },
+    interrupted: { title: 'The download stopped', message: 'The download didn’t finish. Please try again.' },
+    cancelled: { title: 'Download cancelled', message: 'Nothing was saved on this device.' },
+  },
+  viewer: {
+    title: 'Document',
+    page: 'Page {{pageNumber}} of {{pageCount}}',
+    downloading: 'Downloading…',
+    unlock: 'Subscribe or buy',
+    unreadableTitle: 'We couldn’t open this file',
+    unreadableMessage: 'The saved copy may be damaged. Try again to download a fresh one.',
+    unavailableTitle: 'We couldn’t find this file',
+    unavailableMessage: 'It may have been removed. If it’s new, check your connection and try again.',
+  },
+} as const;
