@@ -51,7 +51,7 @@ export function NewPostScreen({ navigation }: ScreenProps<'NewPost'>): ReactElem
       footer={
         <>
           {isSending && draft.photo && (
-            <ProgressBar value={composer.uploadFraction} label={t('community.composer.uploading')} />
+            <ProgressBar progress={composer.uploadFraction} label={t('community.composer.uploading')} />
           )}
           <Button
             label={t('community.composer.submit')}
