@@ -153,7 +153,7 @@ function ProgressRing({ progress, trackColor }: { progress: number; trackColor: 
         stroke={artworkColors.white}
         strokeWidth={4}
         strokeLinecap="round"
-        strokeDasharray={`${Math.max(progress * RING_LENGTH, 1)} ${RING_LENGTH}`}
+        strokeDasharray={`${Math.max(progress, MIN_VISIBLE_PROGRESS) * RING_LENGTH} ${RING_LENGTH}`}
         transform="rotate(-90)"
       />
     </>

@@ -19,6 +19,8 @@ export interface CourseItem {
   doneCount: number;
   isFinished: boolean;
   isExpanded: boolean;
+  /** Leads from the header to the first lesson. */
+  startLink: PathLink;
 }
 
 /** Heads a course without access, and stands for its first lesson. */
@@ -108,8 +110,15 @@ function buildCourseItems(course: Course, state: RouteState, isLastCourse: boole
   const doneCount = countDoneLessons(state.progress, lessons);
   const isFinished = doneCount === lessons.length;
   const isExpanded = !isFinished || state.expandedCourseIds.includes(course.id);
-  const courseItem: CourseItem = { ...heading, kind: 'course', lessons, doneCount, isFinished, isExpanded };
-  return isExpanded ? [courseItem, ...buildLessonItems(lessons, state, isLastCourse)] : [courseItem];
+  const lessonItems = isExpanded ? buildLessonItems(lessons, state, isLastCourse) : [];
+  const startLink: PathLink = {
+    column: 'left',
+    isTravelled: lessonItems[0]?.incomingLink.isTravelled ?? false,
+  };
+  return [
+    { ...heading, kind: 'course', lessons, doneCount, isFinished, isExpanded, startLink },
+    ...lessonItems,
+  ];
 }
 
 /** Flattens a stage's courses and lessons into the rows of one virtualized list. */

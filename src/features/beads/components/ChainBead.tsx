@@ -1,9 +1,9 @@
 import { BEAD_KEYS, getBeadOrder, type BeadKey, type BeadState } from '@domain/beads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { artworkColors, Bead, Pressable, radii, spacing, Text, useIsTablet } from '@/design-system';
+import { artworkColors, Bead, Pressable, radii, Text, useIsTablet, type TextVariant } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import type { Point } from '../chainLayout';
 import { useBeadArrivalStyle } from '../hooks/useBeadArrivalStyle';
@@ -24,9 +24,15 @@ interface ChainBeadProps {
   cellWidth: number;
 }
 
+function getLabelVariant(availableWidth: number): TextVariant {
+  if (availableWidth >= 110) return 'rowTitle';
+  return availableWidth >= 76 ? 'beadLabel' : 'caption';
+}
+
 export function ChainBead({ beadKey, state, completion, center, cellWidth }: ChainBeadProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const arrivalStyle = useBeadArrivalStyle(state);
   const fullSize = Math.min(
     useIsTablet() ? MAX_TABLET_BEAD_SIZE : PHONE_BEAD_SIZE,
@@ -60,7 +66,7 @@ export function ChainBead({ beadKey, state, completion, center, cellWidth }: Cha
       <View style={[styles.labelSlot, { width: cellWidth + 2 * LABEL_OVERFLOW }]}>
         <View style={[styles.label, isInProgress && styles.pill]}>
           <Text
-            variant={fullSize > PHONE_BEAD_SIZE ? 'rowTitle' : 'beadLabel'}
+            variant={getLabelVariant(cellWidth / fontScale)}
             color={isInProgress ? 'onAccent' : 'onChainBackground'}
             numberOfLines={1}
           >
@@ -76,5 +82,5 @@ const styles = StyleSheet.create({
   cell: { position: 'absolute', alignItems: 'center' },
   labelSlot: { alignItems: 'center', pointerEvents: 'none' },
   label: { paddingVertical: 2, borderRadius: radii.pill },
-  pill: { paddingHorizontal: spacing.sm, backgroundColor: artworkColors.white },
+  pill: { paddingHorizontal: 7, backgroundColor: artworkColors.white },
 });

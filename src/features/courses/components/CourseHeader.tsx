@@ -23,8 +23,10 @@ import {
 import { useEntitlements } from '@/features/catalog';
 import { CourseDownloadButton } from '@/features/downloads';
 import type { CourseItem } from '../routeItems';
+import { PathSegment } from './PathSegment';
 
 const SYMBOL_SIZE = 40;
+const DOWNLOAD_ROW_HEIGHT = 52;
 
 interface CourseHeaderProps {
   item: CourseItem;
@@ -33,7 +35,7 @@ interface CourseHeaderProps {
 }
 
 export function CourseHeader({ item, progress, onToggle }: CourseHeaderProps): ReactElement {
-  const { course, courseNumber, lessons, doneCount, isFinished, isExpanded } = item;
+  const { course, courseNumber, lessons, doneCount, isFinished, isExpanded, startLink } = item;
   const { t } = useTranslation();
   const styles = useStyles();
   const isOwned = isCourseOwned(useEntitlements(), course.id);
@@ -54,21 +56,27 @@ export function CourseHeader({ item, progress, onToggle }: CourseHeaderProps): R
   );
 
   return (
-    <View style={[styles.header, !isExpanded && styles.collapsedHeader]}>
-      {isFinished ? (
-        <Pressable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
-          {summary}
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="onChainBackground" size={20} />
-        </Pressable>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
-      )}
+    <>
+      <View style={[styles.header, !isExpanded && styles.collapsedHeader]}>
+        {isFinished ? (
+          <Pressable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
+            {summary}
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="onChainBackground" size={20} />
+          </Pressable>
+        ) : (
+          <View style={styles.summary}>{summary}</View>
+        )}
+      </View>
       {isExpanded && (
-        <View style={styles.download}>
+        <View style={styles.downloadRow}>
+          <PathSegment
+            item={{ column: 'left', incomingLink: startLink, outgoingLink: startLink }}
+            height={DOWNLOAD_ROW_HEIGHT}
+          />
           <CourseDownloadButton courseId={course.id} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
@@ -99,5 +107,10 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  download: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  downloadRow: {
+    minHeight: DOWNLOAD_ROW_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingLeft: 64,
+  },
 }));

@@ -10,11 +10,11 @@ const CURVE_HALF_HEIGHT = 32;
 
 /** Returns a curve that crosses the row's edge at `edgeY`. The neighbouring row draws the same curve's other half. */
 function buildCurve(upperX: number, lowerX: number, edgeY: number): string {
-  return `${upperX} ${edgeY - CURVE_HALF_HEIGHT}C${upperX} ${edgeY} ${lowerX} ${edgeY} ${lowerX} ${edgeY + CURVE_HALF_HEIGHT}`;
+  return `M${upperX} ${edgeY - CURVE_HALF_HEIGHT}C${upperX} ${edgeY} ${lowerX} ${edgeY} ${lowerX} ${edgeY + CURVE_HALF_HEIGHT}`;
 }
 
 interface PathSegmentProps {
-  item: LessonItem;
+  item: Pick<LessonItem, 'column' | 'incomingLink' | 'outgoingLink'>;
   /** The row's usual height. A taller row stretches the drawing. */
   height: number;
 }
@@ -25,13 +25,11 @@ export function PathSegment({
 }: PathSegmentProps): ReactElement {
   const { colors } = useTheme();
   const x = COLUMN_CENTERS[column];
-  const links = [
-    { ...incomingLink, path: `M${buildCurve(COLUMN_CENTERS[incomingLink.column], x, 0)}V${height / 2}` },
-  ];
+  const links = [{ ...incomingLink, path: buildCurve(COLUMN_CENTERS[incomingLink.column], x, 0) }];
   if (outgoingLink) {
     links.push({
       ...outgoingLink,
-      path: `M${x} ${height / 2}L${buildCurve(x, COLUMN_CENTERS[outgoingLink.column], height)}`,
+      path: buildCurve(x, COLUMN_CENTERS[outgoingLink.column], height),
     });
   }
 

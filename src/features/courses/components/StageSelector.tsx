@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(({ colors, elevation, isDark }) => ({
   },
   selectedCard: { borderColor: colors.primary },
   image: { aspectRatio: 1.62, borderRadius: 15 },
-  caption: { flexGrow: 1, minHeight: 42, gap: 5, paddingLeft: 3, paddingVertical: spacing.xs },
+  caption: { flexGrow: 1, minHeight: 42, gap: 5, paddingHorizontal: 3, paddingVertical: spacing.xs },
   number: {
     minWidth: 20,
     paddingVertical: 2,

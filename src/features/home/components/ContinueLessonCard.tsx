@@ -21,7 +21,7 @@ import {
 import { LessonCover, useCatalog } from '@/features/catalog';
 import { useAppNavigation } from '@/features/routes';
 
-/** Below these widths, divided by the font scale, the cover moves above the text. */
+/** Below these widths, divided by the font scale, a tablet moves the cover above the text and a phone omits it. */
 const MIN_SIDE_BY_SIDE_WIDTH = { phone: 350, tablet: 1000 };
 
 export function ContinueLessonCard({ target }: { target: ContinueTarget }): ReactElement {
@@ -41,7 +41,7 @@ export function ContinueLessonCard({ target }: { target: ContinueTarget }): Reac
 
   return (
     <Card
-      padding={isTablet ? 'lg' : 'md'}
+      padding={isSideBySide && !isTablet ? 'md' : 'lg'}
       gap={isTablet ? 'xl' : 'md'}
       aria-label={t(kind === 'resume' ? 'home.lesson.continueName' : 'home.lesson.startName', {
         title: lesson.title,
@@ -50,7 +50,9 @@ export function ContinueLessonCard({ target }: { target: ContinueTarget }): Reac
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id, autoplay: true })}
       style={isSideBySide && styles.sideBySide}
     >
-      <LessonCover lesson={lesson} style={isSideBySide ? sideCoverStyle : styles.topCover} />
+      {(isSideBySide || isTablet) && (
+        <LessonCover lesson={lesson} style={isSideBySide ? sideCoverStyle : styles.topCover} />
+      )}
       <Stack gap="sm" justify="space-between" flex={isSideBySide ? 1 : undefined}>
         <Stack style={styles.titles}>
           <Text variant="overline" color="primary">

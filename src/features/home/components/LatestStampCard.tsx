@@ -1,6 +1,7 @@
 import type { StampUnlocks } from '@domain/stamps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, ListRow } from '@/design-system';
 import { useCatalog } from '@/features/catalog';
 import { StampBadge } from '@/features/passport';
@@ -16,7 +17,7 @@ export function LatestStampCard({ unlocks }: { unlocks: StampUnlocks }): ReactEl
   if (!latestStamp) return null;
 
   return (
-    <Card padding="none" style={{ paddingVertical: 9 }}>
+    <Card padding="none" style={styles.card}>
       <ListRow
         leading={<StampBadge stamp={latestStamp} size={52} />}
         title={latestStamp.title}
@@ -26,3 +27,5 @@ export function LatestStampCard({ unlocks }: { unlocks: StampUnlocks }): ReactEl
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 9 } });
