@@ -1,0 +1,1 @@
+export { closeCoachThread, markCoachThreadRead, sendCoachMessage } from './coachingCallables';
