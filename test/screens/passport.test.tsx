@@ -39,7 +39,7 @@ async function pressButton(name: string | RegExp): Promise<void> {
 
 async function fillNewAdventure(place: string): Promise<void> {
   await pressButton('Add adventure');
-  await pressButton('Choose a photo');
+  await pressButton('Choose a photo from the library');
   await screen.findByRole('button', { name: 'Change photo' });
   fireEvent.changeText(screen.getByLabelText('Place (optional)'), place);
 }
@@ -154,7 +154,7 @@ describe('the form', () => {
     const app = await openPassport();
     app.services.mediaPicker.pick = () => new Promise(() => {});
     await pressButton('Add adventure');
-    await pressButton('Take a photo');
+    await pressButton('Take a photo with the camera');
     app.services.mediaPicker.pendingResult = { status: 'picked', media: PICKED_MEDIA.photo };
 
     await app.relaunch();

@@ -91,7 +91,7 @@ test('an empty passport and its first adventure', async ({ openDevice }) => {
 
   await context.grantPermissions(['camera']);
   await getButton(page, 'Add adventure').click();
-  await expect(getButton(page, 'Take a photo')).toBeVisible();
+  await expect(getButton(page, /^Take a photo/)).toBeVisible();
   await captureScreen(page, 'adventure-form', { allSizes: true });
   await page.getByLabel('Note (optional)').fill('Splash! '.repeat(40));
   await getButton(page, 'Save adventure').click();
@@ -112,7 +112,7 @@ test('a passport offline', async ({ openDevice }) => {
   await device.goOffline();
 
   await getButton(page, 'Add adventure').click();
-  await pickFile(getButton(page, 'Choose a photo'), 'photos/floating.jpg');
+  await pickFile(getButton(page, /^Choose a photo/), 'photos/floating.jpg');
   await expect(getButton(page, 'Change photo')).toBeVisible();
   await getButton(page, 'Save adventure').click();
   await page.getByText('Needs connection').scrollIntoViewIfNeeded();

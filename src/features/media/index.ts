@@ -5,4 +5,5 @@ export { MediaViewer } from './components/MediaViewer';
 export { VideoClipPlayer } from './components/VideoClipPlayer';
 export { useIsCameraDenied } from './hooks/useIsCameraDenied';
 export { useMediaPicker } from './hooks/useMediaPicker';
+export { useMediaUri } from './hooks/useMediaUri';
 export { deleteLocalMedia, getLocalMediaUri, uploadMedia, type LocalMedia } from './localMedia';

@@ -77,7 +77,8 @@ export function AdventurePhotoField({
             <Row wrap gap="sm" justify="center">
               {!isCameraDenied && (
                 <Button
-                  label={t('passport.form.takePhoto')}
+                  label={t('passport.form.camera')}
+                  aria-label={t('passport.form.takePhoto')}
                   icon={Camera}
                   variant="tonal"
                   size="medium"
@@ -86,7 +87,8 @@ export function AdventurePhotoField({
                 />
               )}
               <Button
-                label={t('passport.form.choosePhoto')}
+                label={t('passport.form.library')}
+                aria-label={t('passport.form.choosePhoto')}
                 icon={ImageIcon}
                 variant="tonal"
                 size="medium"

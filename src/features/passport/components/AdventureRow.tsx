@@ -33,7 +33,7 @@ export const AdventureRow = memo(function AdventureRow({
         <View style={[styles.line, isLast && styles.hiddenLine]} />
       </View>
       <Card
-        padding="none"
+        padding="sm"
         radius="row"
         onPress={() => navigation.navigate('Adventure', { adventureId: adventure.id })}
         style={styles.card}
@@ -78,7 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     marginVertical: 6,
-    padding: 10,
   },
   photo: { width: '38%', maxWidth: 150, aspectRatio: 6 / 5, borderRadius: radii.iconTile + 2 },
 }));

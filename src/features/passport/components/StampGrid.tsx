@@ -31,7 +31,7 @@ export function StampGrid({ childId }: { childId: string }): ReactElement {
   const [selectedStamp, setSelectedStamp] = useState<Stamp | null>(null);
 
   return (
-    <Card padding="none" gap="sm" style={styles.card}>
+    <Card gap="sm">
       <Row wrap gap="sm" justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading">
           {t('passport.stamps.title')}
@@ -102,9 +102,8 @@ function StampTile({ stamp, isLocked, isNew, onPress }: StampTileProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
-  header: { paddingHorizontal: 10, paddingBottom: spacing.xs },
-  grid: { rowGap: 10 },
-  tile: { alignItems: 'center', gap: spacing.xs },
+  header: { paddingHorizontal: 2, paddingBottom: spacing.xs },
+  grid: { rowGap: 10, marginHorizontal: -spacing.sm },
+  tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
   unlockedTitle: { fontFamily: fontFamilies.extraBold },
 });
