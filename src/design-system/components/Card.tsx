@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Pressable } from '../primitives/Pressable';
 import { createThemedStyles, radii, spacing, type SpacingName } from '../tokens';
 
 interface CardProps extends ViewProps {
-  padding?: SpacingName | 'none';
+  padding?: keyof typeof paddingStyles;
   gap?: SpacingName;
   radius?: 'card' | 'row';
   onPress?: () => void;
@@ -21,11 +21,8 @@ export function Card({
   const styles = useStyles();
   const cardStyle = [
     styles.card,
-    {
-      padding: padding === 'none' ? 0 : spacing[padding],
-      gap: gap && spacing[gap],
-      borderRadius: radii[radius],
-    },
+    paddingStyles[padding],
+    { gap: gap && spacing[gap], borderRadius: radii[radius] },
     style,
   ];
 
@@ -39,3 +36,13 @@ export function Card({
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
   card: { ...elevation.card, backgroundColor: colors.surface },
 }));
+
+const paddingStyles = StyleSheet.create({
+  none: { padding: 0 },
+  xs: { padding: spacing.xs },
+  sm: { padding: spacing.sm },
+  md: { padding: spacing.md },
+  lg: { padding: spacing.lg },
+  xl: { padding: spacing.xl },
+  xxl: { padding: spacing.xxl },
+});

@@ -11,6 +11,8 @@ import { createThemedStyles, radii, sizes, spacing, useTheme } from '../tokens';
 import { IconButton } from './IconButton';
 
 const MAX_COLUMN_WIDTH = 520;
+/** Keeps the faces in view when a short window crops the illustration. */
+const IMAGE_POSITION = { top: '25%', left: '40%' };
 const WAVE_HEIGHT = 20;
 const WAVE_PATH = 'M0 10C50 20 100 18 160 9S270 0 320 10S375 16 400 12V21H0Z';
 /** Keeps the control below the focused field visible above the keyboard. */
@@ -19,21 +21,18 @@ const KEYBOARD_OFFSET = 140;
 interface HeroScreenProps {
   /** A bundled illustration. */
   image: number;
-  /** The illustration's share of the window height, from 0 to 1. */
-  imageHeightRatio: number;
+  imageHeight: number;
   onClose?: () => void;
   children: ReactNode;
 }
 
 /** A scrolling screen under an illustration, which runs edge to edge on a phone and is centred on a tablet. */
-export function HeroScreen({ image, imageHeightRatio, onClose, children }: HeroScreenProps): ReactElement {
+export function HeroScreen({ image, imageHeight, onClose, children }: HeroScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const isCentred = window.width > MAX_COLUMN_WIDTH;
-  const imageHeight = Math.round(window.height * imageHeightRatio);
+  const isCentred = useWindowDimensions().width > MAX_COLUMN_WIDTH;
 
   return (
     <View style={styles.screen}>
@@ -48,7 +47,12 @@ export function HeroScreen({ image, imageHeightRatio, onClose, children }: HeroS
         ]}
       >
         <View style={[styles.column, { height: imageHeight }, isCentred && styles.centredImage]}>
-          <Image source={image} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          <Image
+            source={image}
+            accessibilityLabel=""
+            contentPosition={IMAGE_POSITION}
+            style={StyleSheet.absoluteFill}
+          />
           {isDark && !isCentred && (
             // The dark theme's status bar text is light, and so are the illustrations.
             <LinearGradient colors={[colors.scrim, 'transparent']} style={{ height: insets.top * 2 }} />

@@ -32,7 +32,13 @@ export function NavigationHeader({
     return (
       <View style={styles.header}>
         <Row gap="md" justify="space-between" style={styles.titleRow}>
-          <Text role="heading" variant="title" style={styles.largeTitle}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.largeTitle}
+          >
             {title}
           </Text>
           {headerRight}
@@ -78,6 +84,6 @@ function BackButton({ onBack }: Pick<NavigationHeaderProps, 'onBack'>): ReactEle
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
   titleRow: { minHeight: sizes.touchTarget },
-  largeTitle: { flexGrow: 1, flexShrink: 1 },
+  largeTitle: { flexGrow: 1, maxWidth: '65%' },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
 });

@@ -26,7 +26,7 @@ import type { CourseItem } from '../routeItems';
 import { PathSegment } from './PathSegment';
 
 const SYMBOL_SIZE = 40;
-const DOWNLOAD_ROW_HEIGHT = 52;
+const DOWNLOAD_ROW_HEIGHT = 56;
 
 interface CourseHeaderProps {
   item: CourseItem;
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   downloadRow: {
     minHeight: DOWNLOAD_ROW_HEIGHT,
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     paddingLeft: 64,
   },
 }));

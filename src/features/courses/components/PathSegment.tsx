@@ -53,7 +53,7 @@ export function PathSegment({
               stroke={colors.borderStrong}
               strokeWidth={3}
               strokeLinecap="round"
-              strokeDasharray="0.1 8"
+              strokeDasharray="0.1 7.9"
             />
           ),
         )}

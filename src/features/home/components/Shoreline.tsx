@@ -39,7 +39,7 @@ export function Shoreline({ width }: { width: number }): ReactElement {
     <View aria-hidden style={styles.scene}>
       <View style={[styles.layer, { right: right - 48 * scale, bottom }]}>
         <Svg width={SKY_WIDTH * scale} height={SKY_HEIGHT * scale} viewBox={`0 0 ${SKY_WIDTH} ${SKY_HEIGHT}`}>
-          {isDark ? <NightSky /> : <DaySky hasClouds={isTablet} />}
+          {isDark ? <NightSky /> : <DaySky hasClouds={scale === MAX_SCALE} />}
         </Svg>
       </View>
       <Wave width={width} depth={29} color="waveBack" crestWidth={62} offset={40} />
