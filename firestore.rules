@@ -123,14 +123,9 @@ service cloud.firestore {
       allow read: if (isMember() && resource.data.hidden == false) || isStaff();
 
       match /comments/{commentId} {
-        allow read: if isMember() && resource.data.hidden == false
-          && get(/databases/$(database)/documents/posts/$(postId)).data.hidden == false;
+        allow read: if isStaff() || (isMember() && resource.data.hidden == false
+          && get(/databases/$(database)/documents/posts/$(postId)).data.hidden == false);
       }
-    }
-
-    // The moderation queue lists reported comments across posts.
-    match /{parentPath=**}/comments/{commentId} {
-      allow read: if isStaff();
     }
   }
 }

@@ -3,7 +3,7 @@ import type { FeatureModule } from '@/features/featureModule';
 import { startProfileSync, subscribeToRole } from '@/features/profile';
 import { startOutboxSender } from '@/services/outbox/startOutboxSender';
 import type { Session } from '@/services/session';
-import { getLocalQueryKey } from '@/services/store/hooks';
+import { refreshLocalQueries } from '@/services/store/hooks';
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe';
 
 function startMemberSync(session: Session, features: FeatureModule[]): Unsubscribe {
@@ -25,9 +25,7 @@ export function startSession(
   let stopMemberSync: Unsubscribe | null = null;
 
   return combineUnsubscribes(
-    session.store.subscribe(
-      (name) => void queryClient.invalidateQueries({ queryKey: getLocalQueryKey(name) }),
-    ),
+    session.store.subscribe((collectionName) => refreshLocalQueries(queryClient, collectionName)),
     startProfileSync(session),
     subscribeToRole(session, (role) => {
       stopMemberSync?.();

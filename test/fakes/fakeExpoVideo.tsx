@@ -1,115 +1,8 @@
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { View } from 'react-native';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 
-type Listener = (event: never) => void;
-
-/** Behaves as expo-video documents for phones: loading and seeking take time, and a released player throws. */
-export class FakeVideoPlayer {
-  source: unknown;
-  status = 'idle';
-  playing = false;
-  playbackRate = 1;
-  timeUpdateEventInterval = 0;
-  private positionSec = 0;
-  private seekTargetSec: number | null = null;
-  private isReleased = false;
-  private readonly listeners = new Map<string, Set<Listener>>();
-
-  constructor(source: unknown) {
-    this.source = source;
-  }
-
-  get currentTime(): number {
-    this.assertUsable();
-    return this.positionSec;
-  }
-
-  set currentTime(positionSec: number) {
-    this.assertUsable();
-    this.seekTargetSec = positionSec;
-  }
-
-  addListener(eventName: string, listener: Listener) {
-    this.assertUsable();
-    const listeners = this.listeners.get(eventName) ?? new Set();
-    this.listeners.set(eventName, listeners.add(listener));
-    return { remove: () => listeners.delete(listener) };
-  }
-
-  async replaceAsync(source: unknown): Promise<void> {
-    this.assertUsable();
-    this.source = source;
-    this.positionSec = 0;
-    this.setStatus('loading');
-    this.emitTimeUpdate();
-  }
-
-  play(): void {
-    this.setPlaying(true);
-  }
-
-  pause(): void {
-    this.setPlaying(false);
-  }
-
-  release(): void {
-    this.isReleased = true;
-  }
-
-  // The methods below are the test's side: what the platform does.
-
-  finishLoading(): void {
-    this.setStatus('readyToPlay');
-    this.emitTimeUpdate();
-  }
-
-  finishSeek(): void {
-    this.positionSec = this.seekTargetSec ?? this.positionSec;
-    this.seekTargetSec = null;
-    this.emitTimeUpdate();
-  }
-
-  advance(durationSec: number): void {
-    for (let elapsedSec = 0; this.playing && elapsedSec < durationSec; elapsedSec += 0.5) {
-      this.positionSec += 0.5;
-      this.emitTimeUpdate();
-    }
-  }
-
-  reachEnd(): void {
-    this.emit('playToEnd');
-    this.setPlaying(false);
-  }
-
-  fail(): void {
-    this.setPlaying(false);
-    this.setStatus('error');
-  }
-
-  private setStatus(status: string): void {
-    this.status = status;
-    this.emit('statusChange', { status });
-  }
-
-  private setPlaying(isPlaying: boolean): void {
-    this.assertUsable();
-    if (this.playing === isPlaying) return;
-    this.playing = isPlaying;
-    this.emit('playingChange', { isPlaying });
-  }
-
-  private emitTimeUpdate(): void {
-    if (this.timeUpdateEventInterval > 0) this.emit('timeUpdate', { currentTime: this.positionSec });
-  }
-
-  private emit(eventName: string, event?: object): void {
-    this.listeners.get(eventName)?.forEach((listener) => listener(event as never));
-  }
-
-  private assertUsable(): void {
-    if (this.isReleased) throw new Error('Cannot use a shared object that was already released');
-  }
-}
+export { FakeVideoPlayer };
 
 export const createdPlayers: FakeVideoPlayer[] = [];
 export const enterFullscreen = jest.fn(async () => {});
@@ -125,7 +18,7 @@ export function useVideoPlayer(source: unknown, setUp?: (player: FakeVideoPlayer
   return player;
 }
 
-export function VideoView({ ref, player, ...props }: { ref?: Ref<object>; player: FakeVideoPlayer }) {
+export function VideoView({ ref, ...props }: { ref?: Ref<object> }) {
   useImperativeHandle(ref, () => ({ enterFullscreen }));
   return <View testID="video-view" {...props} />;
 }

@@ -1,12 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { StoredDocument } from '../backend/backend';
 import { useSession } from '../session/session';
 import type { Collection, ListOptions } from './collection';
 import { clearSetting, readSetting, settingsCollection, writeSetting, type Setting } from './settings';
 
-export function getLocalQueryKey(collectionName: string): string[] {
+function getLocalQueryKey(collectionName: string): string[] {
   return ['local', collectionName];
+}
+
+/** Reads again at once rather than invalidating, so that a screen opened right after a write sees it. */
+export function refreshLocalQueries(queryClient: QueryClient, collectionName: string): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: getLocalQueryKey(collectionName) })) {
+    const readData = query.options.queryFn as () => unknown;
+    queryClient.setQueryData(query.queryKey, readData());
+  }
 }
 
 /** Reads SQLite during the first render, so there is no loading state, and again when the collection changes. */
@@ -22,7 +30,7 @@ export function useLocalQuery<Data>(
     initialData: readData,
     subscribed: isSubscribed,
     staleTime: Infinity,
-    // An unobserved result is not refreshed, so it must not be shown again.
+    // Keeping an unobserved result would cost a read on every change.
     gcTime: 0,
   });
   return data as Data;

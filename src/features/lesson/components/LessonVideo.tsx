@@ -1,0 +1,35 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { PlaybackController } from '../playback/PlaybackController';
+
+interface LessonVideoProps {
+  uri: string;
+  controller: PlaybackController;
+  viewRef: Ref<VideoView>;
+  onError: () => void;
+}
+
+/** One player for one URI. In fullscreen the platform shows its own controls, which offer the embedded captions. */
+export function LessonVideo({ uri, controller, viewRef, onError }: LessonVideoProps): ReactElement {
+  const player = useVideoPlayer(uri);
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => controller.attach(player, () => handleError()), [controller, player]);
+
+  return (
+    <VideoView
+      ref={viewRef}
+      player={player}
+      nativeControls={false}
+      contentFit="contain"
+      playsInline
+      // A SurfaceView ignores the rounded corners and draws over the cover on Android.
+      surfaceType="textureView"
+      fullscreenOptions={{ enable: true }}
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });

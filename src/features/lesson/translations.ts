@@ -1,0 +1,50 @@
+export const lessonTranslations = {
+  header: 'Lesson {{number}} of {{total}}',
+  ask: 'Ask a question',
+  countsTowards: 'Counts towards the “{{bead}}” bead',
+  safetyTitle: 'Stay within arm’s reach',
+  troubleshootingTitle: 'If it goes wrong',
+  markDone: 'Mark as done for {{name}}',
+  done: '{{name}} did this one',
+  undo: 'Undo',
+  nextLesson: 'Next lesson',
+  finalTest: 'On to the final test',
+  unlock: 'Subscribe or buy',
+  age: {
+    months_one: 'Usually from {{count}} month',
+    months_other: 'Usually from {{count}} months',
+    years_one: 'Usually from {{count}} year',
+    years_other: 'Usually from {{count}} years',
+    message:
+      '{{name}} is a little young for this one. Have a look, and come back to it when the time feels right.',
+  },
+  player: {
+    play: 'Play',
+    pause: 'Pause',
+    fullscreen: 'Full screen',
+    position: 'Video position',
+    positionValue: '{{position}} of {{duration}}',
+    skipBack: 'Back {{seconds}} s',
+    speed: 'Speed {{rate}}×',
+    speedTitle: 'Playback speed',
+    rate: '{{rate}}×',
+    slowestRate: '{{rate}}×, to study a hold',
+  },
+  videoFailure: {
+    locked: { title: 'This lesson is locked', message: 'Subscribe, or buy this course to keep it for good.' },
+    needsConnection: {
+      title: 'The video needs a connection',
+      message: 'The steps below work without one. Download the video next time to watch it at the pool.',
+    },
+    unplayable: {
+      title: 'The video won’t play',
+      message: 'Your place is saved. The steps below still work.',
+    },
+  },
+  removed: {
+    header: 'Lesson',
+    title: 'This lesson has moved on',
+    message: 'It’s no longer part of the course. Your beads are safe.',
+    action: 'Go to the route',
+  },
+} as const;
