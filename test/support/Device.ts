@@ -39,6 +39,8 @@ export class Device {
   async goOffline(): Promise<void> {
     // A phone has the app's code and assets installed, so the test runner serves them in its place.
     await this.context.route(isAppUrl, async (route) => route.fulfill({ response: await route.fetch() }));
+    // A fulfilled page has no loopback address, so it needs this permission to reach the emulators later.
+    await this.context.grantPermissions(['local-network-access']);
     await this.context.setOffline(true);
   }
 
