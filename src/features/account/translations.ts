@@ -12,7 +12,6 @@ export const accountTranslations = {
   nameTooLong: 'Use at most {{length}} characters.',
   legalSection: 'Small print',
   leaveSection: 'Leaving',
-  discardName: { title: 'Discard your new name?', confirm: 'Discard', cancel: 'Keep editing' },
   terms: 'Terms',
   privacy: 'Privacy',
   signOut: {
@@ -28,7 +27,7 @@ export const accountTranslations = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'This removes your children, their progress, photos, videos and diplomas, your messages and posts, and the courses you bought. It can’t be undone.',
+      'This erases all progress, photos, videos, diplomas, messages and posts, and the courses you bought. It can’t be undone.',
     subscriptionTitle: 'Cancel your subscription first',
     subscriptionMessage: 'Deleting your account here doesn’t stop payments on the website.',
     manageSubscription: 'Manage subscription',

@@ -1,26 +1,21 @@
 import { displayNameRequestSchema, MAX_DISPLAY_NAME_LENGTH } from '@domain/account';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmDialog, FormTextField } from '@/design-system';
+import { Button, Card, DiscardChangesDialog, FormTextField } from '@/design-system';
 import { useProfile } from '@/features/profile';
-import { useAppNavigation } from '@/features/routes';
 import { useServices } from '@/services/services';
 import { showErrorToast, showToast } from '@/services/toast';
 
 export function DisplayNameForm(): ReactElement {
   const { t } = useTranslation();
   const { backend } = useServices();
-  const navigation = useAppNavigation();
   const { displayName } = useProfile();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(displayNameRequestSchema),
     values: { displayName },
   });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !formState.isSubmitting, ({ data }) => setBlockedAction(data.action));
 
   const saveName = handleSubmit(async (request) => {
     try {
@@ -58,15 +53,7 @@ export function DisplayNameForm(): ReactElement {
           onPress={saveName}
         />
       )}
-      <ConfirmDialog
-        isVisible={blockedAction !== null}
-        title={t('account.discardName.title')}
-        confirmLabel={t('account.discardName.confirm')}
-        cancelLabel={t('account.discardName.cancel')}
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
-      />
+      <DiscardChangesDialog hasChanges={formState.isDirty && !formState.isSubmitting} />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   FormTextField,
@@ -22,9 +22,16 @@ import { Wordmark } from '../components/Wordmark';
 import { EMAIL_INPUT_PROPS } from '../emailInputProps';
 import { showSubmitError, translateFieldError } from '../formErrors';
 
+/** The illustration takes the height that the form leaves, within these bounds. */
+const FORM_HEIGHT = 490;
+const MIN_IMAGE_HEIGHT = 160;
+const MAX_IMAGE_HEIGHT = 420;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
+  const windowHeight = useWindowDimensions().height;
+  const imageHeight = Math.min(Math.max(windowHeight - FORM_HEIGHT, MIN_IMAGE_HEIGHT), MAX_IMAGE_HEIGHT);
   const { control, handleSubmit, getValues, setError, setFocus, formState } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -39,7 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   });
 
   return (
-    <HeroScreen image={illustrations.signIn} imageHeightRatio={0.42}>
+    <HeroScreen image={illustrations.signIn} imageHeight={imageHeight}>
       <Wordmark />
       <Stack gap="md" style={styles.form}>
         <FormTextField

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeroScreen, illustrations, Text } from '@/design-system';
 import { useCatalog, useHasCourseAccess } from '@/features/catalog';
 import type { ScreenProps } from '@/features/routes';
@@ -10,8 +11,12 @@ import { PlanSection } from '../components/PlanSection';
 import { PurchaseLinks } from '../components/PurchaseLinks';
 import { useSubscription } from '../hooks/useSubscription';
 
+const IMAGE_ASPECT_RATIO = 1.6;
+const MAX_IMAGE_HEIGHT = 280;
+
 export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscription'>): ReactElement {
   const { t } = useTranslation();
+  const imageHeight = Math.min(useWindowDimensions().width / IMAGE_ASPECT_RATIO, MAX_IMAGE_HEIGHT);
   const subscription = useSubscription();
   const hasCourseAccess = useHasCourseAccess();
   const courseId = route.params?.courseId;
@@ -25,12 +30,8 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
   }
 
   return (
-    <HeroScreen
-      image={illustrations.sea}
-      imageHeightRatio={courseId ? 0.24 : 0.32}
-      onClose={() => navigation.goBack()}
-    >
-      <Text role="heading" variant="title" align="center">
+    <HeroScreen image={illustrations.sea} imageHeight={imageHeight} onClose={() => navigation.goBack()}>
+      <Text role="heading" variant="title" align="center" style={styles.title}>
         {t(subscription?.isActive ? 'subscription.activeTitle' : 'subscription.offerTitle')}
       </Text>
       <Benefits />
@@ -41,3 +42,5 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: 310, alignSelf: 'center' } });
