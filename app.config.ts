@@ -2,10 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.paddlekin';
 
-// Library manifests add these; the app uses the system picker and its own directory.
+// Library manifests add these. WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
 const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'SYSTEM_ALERT_WINDOW',
 ];
@@ -18,10 +17,15 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0A7C8C' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#5CD0D0' },
     // The offline copy holds photos of children and a sign-in.
     allowBackup: false,
     // Without it, Android 12 and later may deliver a reminder late.
