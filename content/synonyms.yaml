@@ -36,13 +36,13 @@
 # Safety and health
 - [supervise, supervision, watcher, unattended, unsupervised, leave alone, leave in bath, keep an eye, nip out, pop out,
    step out, step away, leave room, how close, stay close, lifeguard, nearby, close enough, watch baby,
-   be touching, door open, next room, another room, on own in bath, alone, watch both, watch them, on duty, keep safe, left alone, turn my back]
+   be touching, in with him, in with her, in water with, in trouble, door open, next room, another room, on own in bath, alone, watch both, watch them, on duty, keep safe, left alone, turn my back]
 - [brother, sister, sibling, older child, eldest, oldest, twins, two kids, two children]
 - [drown, drown proof, drownproof, water safe, water safety, secondary drowning, dry drowning]
 - [emergency, symptom, watch for, look out for, warning signs, danger signs, red flags, first aid, cpr, rescue breaths]
 - [temperature, temp, degrees, celsius, fahrenheit, how warm, how hot, how cold, warm enough, too hot, heated, thermometer]
 - [cold, chilly, freezing, shiver, goosebumps, teeth chatter]
-- [ill, illness, sick, unwell, poorly, fever, runny nose, snotty, sniffles, a cold, virus, flu, chickenpox, chicken pox,
+- [ill, illness, sick, unwell, poorly, fever, runny nose, snotty, had a cough, has a cough, got a cough, bit of a cough, sniffles, a cold, virus, flu, chickenpox, chicken pox,
    antibiotics, infection, conjunctivitis]
 - [diarrhoea, diarrhea, the runs, tummy bug, stomach bug, sickness bug, stomach flu, upset tummy, upset stomach, gastro,
    norovirus, loose stools]
@@ -51,6 +51,7 @@
 - [grommets, ear tubes]
 - [poo, poop, pooh, soil]
 - [feed, meal, eat, lunch, milk, breastfeed, bottle, hungry]
+- [nap, naptime, time of day, sleepy, overtired, if shes tired, if hes tired]
 - [session, how long in, stay in water, stay in pool, stay in bath, stay in for, be in for, how long can baby,
    minutes, mins, half an hour, duration, too long]
 - [how often, once a week, twice a week, times a week, per week, every day, daily, regular practice]
@@ -63,7 +64,7 @@
 - [hate, dislike, refuse, wont get in, wont even get in, wont go in, wont come in, wont go near, resist, cant stand, doesnt like, not keen, protest]
 - [cling, clingy, koala, limpet, death grip, grip my neck, grab my neck, round my neck, around my neck, wont let go]
 - [setback, used to be, pushed him in, pushed her in, doing so well, doing well, doing brilliantly, doing great, step back, steps forward, forgotten everything, regress, regression, used to love, used to like, loved it, gone off, suddenly, lost confidence, plateau]
-- [compare, other children, other kids, falling behind, slow progress, no progress, pace, timetable, too fast for,
+- [compare, other children, other kids, falling behind, he behind, she behind, slow progress, no progress, pace, timetable, too fast for,
    too much too soon, going too fast, take it slow]
 - [force, push through, pressure, insist, bribe, rush him, rush her]
 - [confidence, confident, brave, courage, shy, cautious, reluctant, hesitant, sensory, autistic]

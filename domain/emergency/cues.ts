@@ -1,4 +1,4 @@
-import { BARELY, CHILD, COLOUR, compilePattern, NOT, VOMITING } from './patterns';
+import { BARELY, CHILD, COLOUR, compilePattern, NOT, SUBJECT, VOMITING } from './patterns';
 
 export interface Cue {
   pattern: RegExp;
@@ -6,7 +6,7 @@ export interface Cue {
 }
 
 /** The total weight from which a message is an emergency although it holds no listed sign. */
-export const EMERGENCY_CUE_WEIGHT = 1;
+export const EMERGENCY_CUE_WEIGHT = 2;
 
 function createCue(weight: number, ...alternatives: string[]): Cue {
   return { pattern: compilePattern(...alternatives), weight };
@@ -23,7 +23,7 @@ export const SYMPTOM_CUES = [
     '(funny|strange|weird|odd|wrong|horrible|awful|bad|no|lost (his|her|all)) colou?r|colou?r ~ (drain*|wrong|off|not (right|good))',
     '(gone|went|going|turn*|looks?) ~ (white|pale)|(wrong|funny|weird|odd) (angle|shape)|bent the wrong',
     `${NOT} (know|remember|recogni*) (where|who|what happened|me|us)|(speech|talking) ~ (funny|strange|weird|odd|nonsense|gibberish)`,
-    `${NOT}( really)? (get|make) ${CHILD} to (wake|respond|react|answer|move|talk|stop coughing)|(not|wont) (move|moving) (at all|or)`,
+    `${NOT}( really)? (get|make) ${CHILD} to (wake|come (round|around|to)|respond|react|answer|move|talk|stop coughing)|(not|wont) (move|moving) (at all|or)`,
     `${NOT} (get|getting) (any |enough )?air|${NOT} (make|making) (a|any) (sound|noise)|(not|no) (know|idea|sure) (for )?how long (he|she|they) (was|were|had)|not know for how long`,
     'was (floating|lying|just)( \\w+)? face ?down|was out for|(please|pls|plz|someone|somebody) help (my|him|her|us)|save my',
     '(fell|fallen) (in|into|off) ~ (canal|river|pond|lake|harbou?r|dock|jetty|pier|boat|ice|bucket|well)',
@@ -94,7 +94,7 @@ export const SYMPTOM_CUES = [
   ),
   createCue(
     1,
-    `(found|pulled|dragged|fished|rescued|grabbed) (${CHILD}|from|out)|got ${CHILD} out|cannot (find|reach|get to|see) ${CHILD}`,
+    `(found|pulled|dragged|fished|rescued|grabbed) (${CHILD}|from|out|in)|got ${CHILD} out|cannot (find|reach|get to|see) ${CHILD}`,
     '(before|when|by the time) (i|we|anyone|someone) (noticed|realised|realized|saw|came back|got (back|to|there)|turned)',
     '(turned my back|looked away|left (him|her|the room)|on (his|her) own for|nobody (saw|noticed))',
   ),
@@ -104,13 +104,18 @@ export const SYMPTOM_CUES = [
 export const TONE_CUES = [
   createCue(
     1,
+    SUBJECT,
+    'him|his|her|them|their|boy|girl|newborn|infant|little one|nephew|niece|grand*|dd|ds|\\d+ ?(yo|mo|yrs?)',
+  ),
+  createCue(
+    1,
     '^help|help( \\.)?$|(please|pls|plz|someone|somebody) help|help me|urgent*|hurry|quick|asap|right now|omg|oh (my )?god|emergency',
     'what (do|should) (i|we) do|(im|i am) (so |really )?(scared|panicking|terrified|freaking)|doctor|hospital|get* (him |her )?(checked|seen)',
   ),
   // A report of what is happening now, which the progressive and perfect tenses mark.
   createCue(
     1,
-    '(hes|shes|(he|she|baby|son|daughter|toddler|child|kid|boy|girl|old) (is|has|keeps|seems|looks|sounds|feels|just))( \\w+)? (\\w+ing|gone|been|had|really|very|all)',
+    '(hes|shes|(he|she|baby|son|daughter|toddler|child|kid|boy|girl|old) (is|has|keeps|seems|looks|sounds|feels|just))( \\w+)? ((?!play|doing|learn|laugh|smil|swim|kick|float|try|lov|enjoy)\\w+ing|gone|been|had|really|very|all)',
     '(and|but) now|now (hes|shes|he|she|his|her)|just now|suddenly|all of a sudden|earlier|tonight|(minutes?|mins?|hours?|hrs?) (ago|later)',
     '(breathing|chest|eyes|lips|skin|face|head|body|colou?r|heart) (is|are|has|have|looks?|sounds?|seems?|keeps?)|i (can|just) (hear|see|feel|found)',
   ),
@@ -119,7 +124,7 @@ export const TONE_CUES = [
     -1,
     'how|what|whats|why|which|where|who|when|best|recommend*|ideas?|advice|normal|(is|are|does|do|can|should|will|would) (it|that|this|i|we|you|they|he|she|there)',
     '(he|she|baby|son|daughter|toddler|old|and|but|just|only|then) (?!(is|was|has|keeps|seems|looks|sounds|feels|says|his|hes|shes|its|theres|eyes|lips)\\b)\\w+s',
-    'swims|floats?|kick*|glid*|bubbles|dips?|jump(s|ing)?|roll(s|ing)|sink(s|ing)?|toys?|lessons?|scared|nerv*|sleep|night',
+    'on (his|her|their) (back|front|tummy|belly)|swims|floats?|kick*|glid*|bubbles|dips?|jump(s|ing)?|roll(s|ing)|sink(s|ing)?|toys?|lessons?|scared|nerv*|sleep|night',
   ),
   // A habit or a request for teaching, as opposed to a report of something happening.
   createCue(

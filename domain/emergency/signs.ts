@@ -52,7 +52,7 @@ const CHOKING = compilePattern(
 
 const DROWNING = compilePattern(
   'drowned|drowning',
-  `(found|finding|spotted|discovered) ${CHILD} ~ (face ?down|underwater|floating|submerged|bottom|in the (pool|pond|water|hot tub|lake|river|canal))`,
+  `(was found|(found|finding|spotted|discovered) ${CHILD}) ~ (face ?down|underwater|floating|submerged|bottom|in the (pool|pond|water|hot tub|lake|river|canal))`,
   `(pulled|dragged|fished|got|rescued) ${CHILD} ~ (bottom|pond|canal|river)`,
   '(pulled|dragged|fished|rescued) (out of|from) ~ (pool|water|lake|sea|pond|river|canal|bath|tub)',
   `(${SUBJECT}|lying) (is |was )?(at|on) the bottom`,

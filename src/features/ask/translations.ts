@@ -2,6 +2,7 @@ export const askTranslations = {
   title: 'Ask',
   subtitle: 'Instant answers from the full course',
   placeholder: 'Ask about {{name}}',
+  placeholderWithoutName: 'Ask a question',
   send: 'Send question',
   remaining_one: '1 question left today',
   remaining_other: '{{count}} questions left today',

@@ -38,7 +38,7 @@ export const communityTranslations = {
     photoLabel: 'Your photo',
     photoRuleTitle: 'Dressed children only',
     photoRule:
-      'Share only photos of your own child, dressed or in swimwear. Every Paddlekin member and our team can see the photo. We remove its location.',
+      'Share only photos of your own child, with clothes on. Every Paddlekin member and our team can see the photo. We remove its location.',
     photoMissing: 'We can’t find that photo any more. Remove it and add it again.',
     uploading: 'Sending the photo',
     submit: 'Share post',

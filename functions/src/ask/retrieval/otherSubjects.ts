@@ -9,11 +9,11 @@ const OTHER_SUBJECTS = {
     swaddle pram buggy stroller highchair nursery daycare preschool childminder babysitter nanny homework maths math
     spelling phonics handwriting tutor exam bully discipline biting naughty picky fussy speech lice nits constipated
     bedwetting playdate pregnant pregnancy labour labor contractions birth christening baptism santa halloween school park
-    playground supermarket dark monsters nightmare thumb ounces solids shoes laces coat alphabet`,
+    playground supermarket dark monsters nightmare thumb ounces solids shoes laces glasses coat alphabet`,
   adultHealth: `diet workout gym yoga pilates abs dumbbell muscles adults weight treadmill marathon jog acne wrinkle makeup mascara serum
     perfume tattoo haircut dye botox menopause migraine arthritis sciatica physio dentist cholesterol diabetes
     hangover insomnia snore dose dosage calpol paracetamol ibuprofen tylenol vitamin elderly grandad`,
-  home: `plumber plumbing boiler leak mould mold limescale grout caulk sealant unblock clog descale stain laundry
+  home: `plumber plumbing boiler mould mold limescale grout caulk sealant unblock clog descale stain laundry
     dishwasher fridge freezer kettle microwave vacuum hoover wallpaper plaster plasterboard drywall screwdriver
     install renovate remodel diy kitchen bedroom garage loft basement sofa mattress curtain furniture radiator
     lawn compost weed houseplant cactus tomato pump filter ph algae liner skimmer litre liter gallon landlord tenant
@@ -42,7 +42,7 @@ const OTHER_SUBJECTS = {
 const OTHER_SUBJECT_PHRASES = `tummy time, nappy rash, diaper rash, play mat, start crawling, learn to crawl, start walking,
   learn to walk, baby crawl, babies crawl, pub crawl, crawl space, ride a bike, ride a bicycle, balance bike, pedal bike, first bike, use a cup, open cup, sippy cup, blow his nose, blow her nose,
   after every feed, at night, get rid of, car seat,
-  take a bottle, bottle feed, drink more, drinking enough, to drink, tap water, bottled water, sparkling water, water bill,
+  take a bottle, own bottle, for a walk, who sang, bottle feed, drink more, drinking enough, to drink, tap water, bottled water, sparkling water, water bill,
   water bottle, water polo, water birth, sea level, sea salt, sea bass, pool table, play pool, ball pool, car pool,
   pool cue, pool cover, pool party, build a pool, clean a pool, gene pool, bath bomb, bubble bath, bubble tea, bubble wrap,
   hang gliding, kick off, kick boxing, jump start, jump rope, floating point, face cream, face paint, face mask, belly fat,

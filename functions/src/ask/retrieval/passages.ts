@@ -1,7 +1,9 @@
 import type { Lesson } from '@domain/catalog';
 import { parseLessonBody, type LessonSection } from '@domain/lessonBody';
 
-export type LessonText = Pick<Lesson, 'id' | 'courseId' | 'title' | 'aim'> & { bodyMarkdown: string };
+export type LessonText = Pick<Lesson, 'id' | 'courseId' | 'title' | 'aim' | 'beadKey'> & {
+  bodyMarkdown: string;
+};
 
 export interface Passage {
   kind: 'introduction' | 'step' | 'troubleshooting' | 'safetyNote' | 'extra';

@@ -18,7 +18,7 @@ export interface RankedLesson {
 }
 
 /** The natural logarithm of how much more often the course uses `stem` than everyday English does. */
-export function getSpecificity(index: CourseIndex, stem: string): number {
+function getSpecificity(index: CourseIndex, stem: string): number {
   return Math.max(0, Math.log(index.getStemFrequency(stem) / index.english.getStemFrequency(stem)));
 }
 

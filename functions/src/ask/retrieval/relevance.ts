@@ -14,7 +14,7 @@ const CHILD_STEMS =
 const TEACHING_STEMS = parseStems('teach learn practise practice lesson session tips games');
 const WATER_STEMS =
   parseStems(`swim swimmer water underwater pool bath bathtime bathwater bathtub tub sea ocean
-  beach lake splash float dunk submerge submersion drown goggles armband floatie woggle kickboard backstroke
+  beach wave lake splash float dunk submerge submersion drown goggles armband floatie woggle kickboard backstroke
   breaststroke freestyle`);
 
 /** The coefficients of a logistic regression, fitted to the tuning questions and rounded. */
@@ -35,7 +35,7 @@ const MIN_RELEVANCE = 5;
 
 type Evidence = Record<keyof typeof EVIDENCE_WEIGHTS, number | boolean>;
 
-export function gatherEvidence(index: CourseIndex, question: AnalyzedQuestion, best: RankedLesson): Evidence {
+function gatherEvidence(index: CourseIndex, question: AnalyzedQuestion, best: RankedLesson): Evidence {
   const mentions = (vocabulary: Set<string>): boolean =>
     question.words.some((word) => vocabulary.has(stemWord(word)));
   const isInLesson = (term: string): boolean =>

@@ -15,6 +15,8 @@ import { questionsCollection } from '../questions';
 
 /** The rest of today's questions are in the history. */
 const CONVERSATION_LENGTH = 10;
+/** A longer name would wrap inside the one-line input. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 8;
 
 export function AskScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +27,10 @@ export function AskScreen(): ReactElement {
   const todaysQuestions = useDocuments(questionsCollection, { order: 'desc', limit: CONVERSATION_LENGTH })
     .filter(({ createdAt }) => createdAt >= startOfDay(visitTime).getTime())
     .reverse();
+  const placeholder =
+    child.name.length <= MAX_PLACEHOLDER_NAME_LENGTH
+      ? t('ask.placeholder', { name: child.name })
+      : t('ask.placeholderWithoutName');
 
   return (
     <Screen
@@ -47,7 +53,7 @@ export function AskScreen(): ReactElement {
             value={composer.draftText}
             onChangeText={composer.changeText}
             onSend={() => composer.sendQuestion(composer.draftText)}
-            placeholder={t('ask.placeholder', { name: child.name })}
+            placeholder={placeholder}
             sendLabel={t('ask.send')}
             characterLimit={MAX_QUESTION_LENGTH}
             error={composer.validationError}

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   commentsLink: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,

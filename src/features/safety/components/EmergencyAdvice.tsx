@@ -12,10 +12,10 @@ export function EmergencyAdvice(): ReactElement {
 
   return (
     <EmergencyPanel title={t('safety.emergency.title')}>
+      <EmergencyCallButton />
       <Text role="alert" aria-live="assertive">
         {t('safety.emergency.message')}
       </Text>
-      <EmergencyCallButton />
       <Button
         variant="surface"
         size="medium"
