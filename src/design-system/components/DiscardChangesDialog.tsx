@@ -3,8 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
+interface DiscardChangesDialogProps {
+  hasChanges: boolean;
+  /** Runs before the screen is left, for a form that has stored something. */
+  onDiscard?: () => void;
+}
+
 /** Asks before the screen is left while `hasChanges` is true. */
-export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardChangesDialog({ hasChanges, onDiscard }: DiscardChangesDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -13,6 +19,7 @@ export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): R
 
   function discardChanges(): void {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -11,21 +11,21 @@ export type PickOutcome = { status: 'picked'; media: LocalMedia } | { status: 'c
 /** Names the picker that is open. It remains set only if the system destroyed the app in the meantime. */
 const openPickerKeySetting: Setting<string | null> = { name: 'media/openPickerKey', defaultValue: null };
 
-const activeSessions = new WeakSet<Session>();
+/** Once a session has opened a picker, the stored key is its own and not an interrupted one. */
+const sessionsWithPick = new WeakSet<Session>();
 
 export function hasInterruptedPick(session: Session, pickerKey: string): boolean {
-  return !activeSessions.has(session) && readSetting(session.store, openPickerKeySetting) === pickerKey;
+  return !sessionsWithPick.has(session) && readSetting(session.store, openPickerKeySetting) === pickerKey;
 }
 
-/** Runs one pick and stores its file under `target`. It never rejects, and ignores a pick during another. */
+/** Runs one pick and stores its file under `target`. It never rejects. */
 export async function pickMedia(
   session: Session,
   target: UploadTarget,
   pickerKey: string,
   getResult: () => Promise<PickResult>,
 ): Promise<PickOutcome> {
-  if (activeSessions.has(session)) return { status: 'cancelled' };
-  activeSessions.add(session);
+  sessionsWithPick.add(session);
   try {
     writeSetting(session.store, openPickerKeySetting, pickerKey);
     const result = await getResult();
@@ -36,7 +36,6 @@ export async function pickMedia(
     session.services.crashReporter.reportError(error);
     return { status: 'failed' };
   } finally {
-    activeSessions.delete(session);
     clearSetting(session.store, openPickerKeySetting);
   }
 }

@@ -67,10 +67,6 @@ export const passportTranslations = {
     notePlaceholder: 'What would you like to remember?',
     save: 'Save adventure',
     saved: 'Adventure saved',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you added here hasn’t been saved yet.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
     errors: {
       photoRequired: 'Add a photo of this adventure.',
       date: 'Choose today or an earlier day.',

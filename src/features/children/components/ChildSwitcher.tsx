@@ -22,7 +22,7 @@ import { selectChild } from '../children';
 import { formatChildAge } from '../formatChildAge';
 import { useChildren, useSelectedChild } from '../hooks/useChildren';
 
-export function ChildSwitcher(): ReactElement {
+export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ export function ChildSwitcher(): ReactElement {
   const children = useChildren();
   const selectedChild = useSelectedChild();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const age = formatChildAge(selectedChild.birthDate);
+  const age = isAgeHidden ? null : formatChildAge(selectedChild.birthDate);
 
   function closeSheetAnd(runAction: () => void): () => void {
     return () => {

@@ -1,10 +1,11 @@
 import type { MediaSource, PickResult } from '@/services/media-picker/mediaPicker';
 import { useSession } from '@/services/session';
 import { getMediaPrefix, type MediaKind, type UploadTarget } from '@domain/media';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { MediaPickerSheet, type PickerSheetState } from '../components/MediaPickerSheet';
 import { deleteLocalMedia, type LocalMedia } from '../localMedia';
-import { hasInterruptedPick, pickMedia } from '../pickMedia';
+import { hasInterruptedPick, pickMedia, type PickOutcome } from '../pickMedia';
 
 interface MediaPickerOptions {
   target: UploadTarget;
@@ -33,7 +34,6 @@ export function useMediaPicker({
   const session = useSession();
   const { mediaPicker } = session.services;
   const [sheetState, setSheetState] = useState<PickerSheetState | null>(null);
-  const [isPreparing, setIsPreparing] = useState(false);
   const pickerKey = `${getMediaPrefix(target)}${recoveryKey}`;
 
   // A pick takes many renders, and its result must meet the current draft. After unmounting there is none.
@@ -50,27 +50,28 @@ export function useMediaPicker({
     setSheetState((state) => (state || fraction === 0 ? { step: 'compressing', fraction } : null));
   }
 
-  async function runPick(getResult: () => Promise<PickResult>): Promise<void> {
-    setIsPreparing(true);
-    const outcome = await pickMedia(session, target, pickerKey, getResult);
-    setIsPreparing(false);
-
+  function handleOutcome(outcome: PickOutcome): void {
     const { status } = outcome;
     setSheetState(
       status === 'picked' || status === 'cancelled' ? null : { step: 'choosing', failure: status },
     );
     if (outcome.status !== 'picked') return;
     if (onPickedRef.current) onPickedRef.current(outcome.media);
-    else await deleteLocalMedia(session, outcome.media.mediaId);
+    else void deleteLocalMedia(session, outcome.media.mediaId);
   }
 
+  const { mutate: runPick, isPending: isPreparing } = useMutation({
+    mutationFn: (getResult: () => Promise<PickResult>) => pickMedia(session, target, pickerKey, getResult),
+    onSuccess: handleOutcome,
+  });
+
   function pickFrom(source: MediaSource, kind: MediaKind): void {
-    if (!isPreparing) void runPick(() => mediaPicker.pick(kind, source, showProgress));
+    if (!isPreparing) runPick(() => mediaPicker.pick(kind, source, showProgress));
   }
 
   const recoverPick = useEffectEvent(() => runPick(() => mediaPicker.recoverPick(showProgress)));
   useEffect(() => {
-    if (hasInterruptedPick(session, pickerKey)) void recoverPick();
+    if (hasInterruptedPick(session, pickerKey)) recoverPick();
   }, [session, pickerKey]);
 
   return {

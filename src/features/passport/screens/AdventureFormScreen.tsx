@@ -1,4 +1,11 @@
-import { Button, ConfirmDialog, FormTextField, Screen, spacing, type ScreenScrollRef } from '@/design-system';
+import {
+  Button,
+  DiscardChangesDialog,
+  FormTextField,
+  Screen,
+  spacing,
+  type ScreenScrollRef,
+} from '@/design-system';
 import { useSelectedChild } from '@/features/children';
 import { useAppNavigation, type ScreenProps } from '@/features/routes';
 import { DateField } from '@/services/date-picker/DateField';
@@ -6,7 +13,6 @@ import { useDocument } from '@/services/store';
 import { showToast } from '@/services/toast';
 import type { Child } from '@domain/children';
 import { MAX_NOTE_LENGTH, type Adventure } from '@domain/passport';
-import { usePreventRemove } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -33,12 +39,12 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
   const scrollRef = useRef<ScreenScrollRef>(null);
   const childId = adventure?.childId ?? child.id;
   const { form, hasChanges, changePhoto, saveDetails, discardChanges } = useAdventureForm(childId, adventure);
-  const [status, setStatus] = useState<'editing' | 'confirmingDiscard' | 'finished'>('editing');
+  const [isSaved, setIsSaved] = useState(false);
 
-  usePreventRemove(hasChanges && status !== 'finished', () => setStatus('confirmingDiscard'));
+  // Leaving waits for this render, in which the discard dialog no longer guards the screen.
   useEffect(() => {
-    if (status === 'finished') navigation.goBack();
-  }, [status, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   function revealPhotoError(errors: FieldErrors): void {
     if (errors.photoId) scrollRef.current?.scrollTo({ y: 0 });
@@ -48,13 +54,8 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
     return form.handleSubmit((details) => {
       saveDetails(details);
       showToast(t('passport.form.saved'), 'success');
-      setStatus('finished');
+      setIsSaved(true);
     }, revealPhotoError)();
-  }
-
-  function confirmDiscard(): void {
-    discardChanges();
-    setStatus('finished');
   }
 
   return (
@@ -112,16 +113,7 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
         errorMessage={t('passport.form.errors.noteTooLong')}
         multiline
       />
-      <ConfirmDialog
-        isVisible={status === 'confirmingDiscard'}
-        isDestructive
-        title={t('passport.form.discardTitle')}
-        message={t('passport.form.discardMessage')}
-        confirmLabel={t('passport.form.discard')}
-        cancelLabel={t('passport.form.keepEditing')}
-        onConfirm={confirmDiscard}
-        onCancel={() => setStatus('editing')}
-      />
+      <DiscardChangesDialog hasChanges={hasChanges && !isSaved} onDiscard={discardChanges} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function PassportScreen(): ReactElement {
     <Screen
       title={t('passport.title')}
       titleSize="large"
-      headerRight={<ChildSwitcher />}
+      headerRight={<ChildSwitcher isAgeHidden />}
       isScrollable={false}
     >
       <AdventureTimeline key={child.id} child={child} header={<StampGrid childId={child.id} />} />
