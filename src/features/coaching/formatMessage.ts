@@ -23,7 +23,7 @@ export function formatLastMessage(
   });
 }
 
-export function formatChildWithAge({ childName, birthDate }: FamilySummary): string {
+export function prefixChildAge({ birthDate }: FamilySummary, detail: string): string {
   const age = formatChildAge(birthDate);
-  return age ? t('coaching.staff.childWithAge', { name: childName, age }) : childName;
+  return age ? t('coaching.staff.ageAndDetail', { age, detail }) : detail;
 }

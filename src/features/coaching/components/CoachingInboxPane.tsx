@@ -4,7 +4,7 @@ import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
@@ -12,13 +12,13 @@ import {
   EmptyState,
   listContentStyle,
   QueryView,
-  Row,
   SkeletonList,
+  spacing,
   Stack,
   Text,
 } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
-import { formatChildWithAge, formatLastMessage, formatMessageTime } from '../formatMessage';
+import { formatLastMessage, formatMessageTime, prefixChildAge } from '../formatMessage';
 import { useInbox, useWaitingThreadCount } from '../hooks/useInbox';
 import { ThreadCard } from './ThreadCard';
 
@@ -26,27 +26,27 @@ function InboxThreadCard({ thread }: { thread: CoachThread }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { userId, childId, family, status, statusChangedAt } = thread;
+  const beadCount = t('coaching.staff.beadCount', {
+    count: family.earnedBeadKeys.length,
+    total: BEAD_KEYS.length,
+  });
 
   return (
     <ThreadCard
       childName={family.childName}
-      title={formatChildWithAge(family)}
+      title={family.childName}
+      subtitle={prefixChildAge(family, beadCount)}
       preview={formatLastMessage(thread, false)}
       details={
-        <>
-          {status === 'open' ? (
-            <Badge
-              tone="warning"
-              icon={Clock}
-              label={t('coaching.staff.waiting', { duration: formatDistanceToNowStrict(statusChangedAt) })}
-            />
-          ) : (
-            <Badge label={formatMessageTime(statusChangedAt)} />
-          )}
-          <Text variant="caption" color="textSecondary">
-            {t('coaching.staff.beadCount', { count: family.earnedBeadKeys.length, total: BEAD_KEYS.length })}
-          </Text>
-        </>
+        status === 'open' ? (
+          <Badge
+            tone="warning"
+            icon={Clock}
+            label={t('coaching.staff.waiting', { duration: formatDistanceToNowStrict(statusChangedAt) })}
+          />
+        ) : (
+          <Badge label={formatMessageTime(statusChangedAt)} />
+        )
       }
       onPress={() => navigation.navigate('CoachThread', { userId, childId })}
     />
@@ -69,7 +69,11 @@ export function CoachingInboxPane(): ReactElement {
       contentContainerStyle={listContentStyle}
       ListHeaderComponent={
         <Stack gap="xs">
-          <Row gap="sm" wrap>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.filters}
+          >
             {THREAD_STATUSES.map((option) => (
               <Chip
                 key={option}
@@ -78,7 +82,7 @@ export function CoachingInboxPane(): ReactElement {
                 onPress={() => setStatus(option)}
               />
             ))}
-          </Row>
+          </ScrollView>
           {status === 'open' && waitingCount ? (
             <Text role="heading" variant="heading">
               {t('coaching.staff.waitingCount', { count: waitingCount })}
@@ -87,7 +91,7 @@ export function CoachingInboxPane(): ReactElement {
         </Stack>
       }
       ListEmptyComponent={
-        <QueryView query={inbox} skeleton={<SkeletonList rowHeight={116} />}>
+        <QueryView query={inbox} skeleton={<SkeletonList rowHeight={140} />}>
           {() => (
             <EmptyState
               title={t(`coaching.staff.empty.${status}.title`)}
@@ -98,7 +102,7 @@ export function CoachingInboxPane(): ReactElement {
       }
       ListFooterComponent={
         <>
-          {inbox.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={116} />}
+          {inbox.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={140} />}
           {hasPageError && (
             <Button variant="plain" label={t('common.tryAgain')} onPress={inbox.fetchNextPage} />
           )}
@@ -107,3 +111,5 @@ export function CoachingInboxPane(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ filters: { gap: spacing.sm } });

@@ -14,7 +14,7 @@ export function CoachingShortcut(): ReactElement {
   function getStatus(): { subtitle: string; tone: Tone } {
     if (hasFailedMessage) return { subtitle: t('coaching.shortcut.failed'), tone: 'error' };
     if (unreadCount > 0)
-      return { subtitle: t('coaching.shortcut.unread', { count: unreadCount }), tone: 'accent' };
+      return { subtitle: t('coaching.shortcut.unread', { count: unreadCount }), tone: 'primary' };
     return { subtitle: t('coaching.shortcut.idle'), tone: 'primary' };
   }
 

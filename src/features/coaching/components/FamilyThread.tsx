@@ -27,11 +27,16 @@ import { ThreadComposer } from './ThreadComposer';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadNotice } from './ThreadNotice';
 
-/** Returns the text of the family's latest messages that no reply has followed yet. */
-function listUnansweredTexts({ sentMessages, unsentMessages }: ThreadMessages): string[] {
-  const replyIndex = sentMessages.findIndex((message) => message.senderRole === 'staff');
-  const unansweredMessages = replyIndex === -1 ? sentMessages : sentMessages.slice(0, replyIndex);
-  return [...unsentMessages.map((entry) => entry.payload), ...unansweredMessages].map(({ text }) => text);
+/** Returns the text of the family's messages that staff have neither answered nor closed. */
+function listUnansweredTexts(
+  { sentMessages, unsentMessages }: ThreadMessages,
+  thread?: CoachThread | null,
+): string[] {
+  const waitingMessages =
+    thread?.status === 'open'
+      ? sentMessages.filter((message) => message.createdAt >= thread.statusChangedAt)
+      : [];
+  return [...unsentMessages.map((entry) => entry.payload), ...waitingMessages].map(({ text }) => text);
 }
 
 interface ConversationProps {
@@ -45,7 +50,9 @@ function Conversation({ childName, thread, messages, draftText }: ConversationPr
   const { t } = useTranslation();
   const hasMessages = messages.sentMessages.length + messages.unsentMessages.length > 0;
   const loadedQuery = useSyncedQuery(hasMessages || thread === null ? messages : undefined);
-  const hasEmergency = [draftText, ...listUnansweredTexts(messages)].some((text) => isEmergency(text));
+  const hasEmergency = [draftText, ...listUnansweredTexts(messages, thread)].some((text) =>
+    isEmergency(text),
+  );
 
   if (hasMessages) {
     const closedNotice =
@@ -92,6 +99,7 @@ export function FamilyThread({ child, suggestedText }: FamilyThreadProps): React
   const thread = useFamilyThread(threadKey, messages.sentMessages[0]?.sequence ?? 0);
   const draft = useMessageDraft(threadKey);
   const coachName = thread?.coachName;
+  const dayCount = REPLY_TIME_WORKING_DAYS;
 
   const appendToDraft = useEffectEvent((newText: string) => {
     const { text, media } = draft.content;
@@ -129,10 +137,11 @@ export function FamilyThread({ child, suggestedText }: FamilyThreadProps): React
       <View style={styles.replyTime}>
         <ThreadNotice
           icon={Clock}
-          text={t('coaching.thread.replyTime', {
-            name: coachName ?? t('coaching.thread.unknownCoach'),
-            dayCount: REPLY_TIME_WORKING_DAYS,
-          })}
+          text={
+            coachName
+              ? t('coaching.thread.namedReplyTime', { name: coachName, dayCount })
+              : t('coaching.thread.replyTime', { dayCount })
+          }
         />
       </View>
       <Conversation

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listContentStyle, QueryView, Screen, sizes, spacing } from '@/design-system';
 import { useSyncedQuery } from '@/services/store';
-import { formatChildWithAge } from '../formatMessage';
+import { prefixChildAge } from '../formatMessage';
 import { useMessageDraft } from '../hooks/useMessageDraft';
 import { useMessages } from '../hooks/useMessages';
 import { useStaffThread } from '../hooks/useStaffThread';
@@ -36,8 +36,8 @@ export function StaffThread({ threadKey }: { threadKey: ThreadKey }): ReactEleme
         family && (
           <ThreadHeader
             avatarName={family.childName}
-            title={formatChildWithAge(family)}
-            subtitle={family.parentName}
+            title={family.childName}
+            subtitle={prefixChildAge(family, t('coaching.staff.parent', { name: family.parentName }))}
           />
         )
       }

@@ -6,13 +6,21 @@ import { Avatar, Card, Icon, Row, Stack, Text } from '@/design-system';
 interface ThreadCardProps {
   childName: string;
   title: string;
+  subtitle?: string;
   preview: string;
   /** Badges and times, shown below the preview. */
   details?: ReactNode;
   onPress: () => void;
 }
 
-export function ThreadCard({ childName, title, preview, details, onPress }: ThreadCardProps): ReactElement {
+export function ThreadCard({
+  childName,
+  title,
+  subtitle,
+  preview,
+  details,
+  onPress,
+}: ThreadCardProps): ReactElement {
   return (
     <Card radius="row" gap="md" onPress={onPress} style={styles.card}>
       <Avatar name={childName} size={48} />
@@ -20,6 +28,11 @@ export function ThreadCard({ childName, title, preview, details, onPress }: Thre
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
+        {subtitle ? (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
         <Text variant="small" color="textSecondary" numberOfLines={2}>
           {preview}
         </Text>

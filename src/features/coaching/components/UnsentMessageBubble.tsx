@@ -72,8 +72,9 @@ function FailedStatus({ entry }: { entry: UnsentMessage }): ReactElement {
 
 export function UnsentMessageBubble({ entry }: { entry: UnsentMessage }): ReactElement {
   const { text, media } = entry.payload;
-  const uploadFraction = useSendProgress(entry.documentId);
   const isFailed = entry.status === 'failed';
+  const reportedFraction = useSendProgress(entry.documentId) ?? 0;
+  const uploadFraction = media && !isFailed ? reportedFraction : undefined;
 
   return (
     <MessageBubble
