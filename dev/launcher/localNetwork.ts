@@ -8,7 +8,7 @@ const PHONE_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions, PORTS.devServ
 
 export function findLocalNetworkAddress(): string {
   const address =
-    process.env.EXPO_PUBLIC_DEV_HOST ??
+    (process.env.EXPO_PUBLIC_DEV_HOST as string | undefined) ??
     Object.values(networkInterfaces())
       .flat()
       .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)?.address;
