@@ -120,5 +120,6 @@ test('a passport offline', async ({ openDevice }) => {
 
   await page.getByText('Needs connection').click();
   await getButton(page, /^Photo: /).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'media-viewer-offline');
 });

@@ -1,6 +1,5 @@
 import {
   Button,
-  EmptyState,
   listContentStyle,
   QueryView,
   Row,
@@ -12,13 +11,13 @@ import {
 import { useAppNavigation } from '@/features/routes';
 import { useSyncedDocuments } from '@/services/store';
 import type { Child } from '@domain/children';
-import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { adventuresCollection } from '../collections';
 import { AdventureRow } from './AdventureRow';
+import { FirstAdventurePrompt } from './FirstAdventurePrompt';
 
 const PAGE_SIZE = 20;
 
@@ -67,14 +66,7 @@ export function AdventureTimeline({ child, header }: AdventureTimelineProps): Re
       }
       ListEmptyComponent={
         <QueryView query={query} skeleton={<SkeletonList rowCount={2} rowHeight={116} />}>
-          {() => (
-            <EmptyState
-              isCompact
-              title={t('passport.adventures.emptyTitle')}
-              message={t('passport.adventures.emptyMessage', { name: child.name })}
-              action={{ label: t('passport.adventures.logFirst'), icon: Camera, onPress: openForm }}
-            />
-          )}
+          {() => <FirstAdventurePrompt childName={child.name} onPress={openForm} />}
         </QueryView>
       }
     />
