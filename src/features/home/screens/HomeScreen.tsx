@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, QueryView, sizes, useIsTablet } from '@/design-system';
+import { createThemedStyles, sizes, useIsTablet } from '@/design-system';
 import { useSelectedChild } from '@/features/children';
-import { useIsProgressSynced, useProgress } from '@/features/progress';
-import { useSyncedQuery } from '@/services/store';
-import { HomeSkeleton } from '../components/HomeSkeleton';
+import { useProgress } from '@/features/progress';
 import { PhoneHome } from '../components/PhoneHome';
 import { TabletHome } from '../components/TabletHome';
 
@@ -16,25 +14,15 @@ export function HomeScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const child = useSelectedChild();
   const progress = useProgress(child.id);
-  // Before the first sync, eight empty beads would tell a returning family that their progress is gone.
-  const progressQuery = useSyncedQuery(useIsProgressSynced() ? progress : undefined);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[styles.content, isTablet && { paddingBottom: insets.bottom }]}>
-        <QueryView query={progressQuery} skeleton={<HomeSkeleton />}>
-          {() =>
-            isTablet ? (
-              <TabletHome
-                child={child}
-                progress={progress}
-                width={width - sizes.navigationRail - insets.left}
-              />
-            ) : (
-              <PhoneHome child={child} progress={progress} width={width} />
-            )
-          }
-        </QueryView>
+        {isTablet ? (
+          <TabletHome child={child} progress={progress} width={width - sizes.navigationRail - insets.left} />
+        ) : (
+          <PhoneHome child={child} progress={progress} width={width} />
+        )}
       </ScrollView>
     </View>
   );
