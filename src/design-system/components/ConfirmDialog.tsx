@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.huge,
   },
   dialog: {

@@ -24,7 +24,7 @@ export function IconTile({
     <View
       style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={foreground} size={Math.max(size / 2, 16)} />
+      <Icon icon={icon} color={foreground} size={Math.max(size / 2, 16)} strokeWidth={size < 40 ? 2.8 : 2} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createThemedStyles, MAX_FONT_SCALE, spacing, typography, useTheme } from '../tokens';
@@ -9,7 +9,10 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 
 const CONTROL_HEIGHT = 52;
-const MAX_INPUT_HEIGHT = 144;
+const TEXT_INSET = 13;
+const MAX_VISIBLE_LINE_COUNT = 5;
+/** Makes a trailing line break count as a line. */
+const ZERO_WIDTH_SPACE = '\u200B';
 
 interface MessageComposerProps {
   value: string;
@@ -42,7 +45,6 @@ export function MessageComposer({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <Stack gap="sm">
@@ -50,20 +52,28 @@ export function MessageComposer({
       <Row gap="sm" align="flex-end">
         {leading}
         <View style={[styles.field, isFocused && styles.focusedField]}>
-          <TextInput
-            multiline
-            aria-label={placeholder}
-            placeholder={placeholder}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.primary}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            value={value}
-            onChangeText={onChangeText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-            style={[styles.input, { height: value ? Math.min(contentHeight, MAX_INPUT_HEIGHT) : 0 }]}
-          />
+          <View style={styles.inputSlot}>
+            {/* This text gives the input its height as lines are added, and keeps the placeholder on one line. */}
+            <Text
+              aria-hidden
+              color="textSecondary"
+              numberOfLines={value ? MAX_VISIBLE_LINE_COUNT : 1}
+              style={value ? styles.invisible : null}
+            >
+              {value ? `${value}${ZERO_WIDTH_SPACE}` : placeholder}
+            </Text>
+            <TextInput
+              multiline
+              aria-label={placeholder}
+              selectionColor={colors.primary}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              value={value}
+              onChangeText={onChangeText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={[StyleSheet.absoluteFill, styles.input]}
+            />
+          </View>
           {characterLimit !== undefined && (
             <Text
               variant="caption"
@@ -100,13 +110,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focusedField: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  inputSlot: { flex: 1, paddingVertical: TEXT_INSET },
+  invisible: { opacity: 0 },
   input: {
     ...typography.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: CONTROL_HEIGHT - 2,
     paddingHorizontal: 0,
-    paddingVertical: 13,
+    paddingVertical: TEXT_INSET,
+    textAlignVertical: 'top',
     color: colors.textPrimary,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import { createThemedStyles, radii, spacing } from '../tokens';
+
+/** When the segments overflow, the selected one scrolls to this distance from the left edge. */
+const SELECTED_SEGMENT_INSET = 120;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -16,10 +19,18 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const segmentOffsets = useRef(new Map<Value, number>());
+
+  useEffect(() => {
+    const offset = segmentOffsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(offset - SELECTED_SEGMENT_INSET, 0) });
+  }, [value]);
 
   return (
     <View style={styles.track}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -33,6 +44,7 @@ export function SegmentedControl<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={(event) => segmentOffsets.current.set(option.value, event.nativeEvent.layout.x)}
               style={styles.segment}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>
