@@ -34,6 +34,8 @@ export const ticketChildSchema = z.object({
   name: z.string().trim().min(1, 'nameRequired').max(MAX_CHILD_NAME_LENGTH, 'nameTooLong'),
   ageMonths: z.int('ageInvalid').min(0, 'ageInvalid').max(MAX_CHILD_AGE_MONTHS, 'ageTooHigh'),
   swimLevel: z.enum(SWIM_LEVELS, 'levelRequired'),
+  /** The child from whom the form was prefilled. Deleting that child erases the details. */
+  childId: idSchema.nullish(),
 });
 
 export const slotSchema = z.object({

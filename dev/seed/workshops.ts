@@ -25,7 +25,7 @@ const WORKSHOPS: SampleWorkshop[] = [
     tickets: [
       {
         userId: FAMILY_LOGIN.userId,
-        child: { name: 'Mila', ageMonths: 38, swimLevel: 'goesUnder' },
+        child: { childId: FAMILY_LOGIN.childIds.mila, name: 'Mila', ageMonths: 38, swimLevel: 'goesUnder' },
         slot: OTTERS,
       },
       { child: { name: 'Noor', ageMonths: 14, swimLevel: 'newToWater' }, slot: DUCKLINGS },

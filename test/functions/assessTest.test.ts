@@ -15,7 +15,14 @@ import { WriteBatch } from 'firebase-admin/firestore';
 import { finalTestCleanup } from '../../functions/src/final-test/cleanup';
 import { recordAssessment } from '../../functions/src/final-test/recordAssessment';
 import { listObjects } from '../../functions/src/media/objectStorage';
-import { listCertificates, PASS, readSubmission, RETRY, writeSubmission } from '../support/finalTestData';
+import {
+  deleteSubmissions,
+  listCertificates,
+  PASS,
+  readSubmission,
+  RETRY,
+  writeSubmission,
+} from '../support/finalTestData';
 
 let parent: Member;
 let otherParent: Member;
@@ -36,7 +43,10 @@ beforeEach(async () => {
   submission = await writeSubmission(child, { clips: [] });
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await deleteSubmissions(parent);
+});
 
 function assessTest(assessment: Assessment, caller = staff): Promise<unknown> {
   return callFunction(caller, 'assessTest', { ...submission, assessment });

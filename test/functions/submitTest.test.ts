@@ -5,7 +5,13 @@ import type { SubmitTestRequest, TestSubmission } from '@domain/finalTest';
 import { getThumbnailMediaId } from '@domain/media';
 import { randomUUID } from 'node:crypto';
 import { deleteObject, getObjectSize } from '../../functions/src/media/objectStorage';
-import { readSubmission, RETRY, uploadSampleClips, writeSubmission } from '../support/finalTestData';
+import {
+  deleteSubmissions,
+  readSubmission,
+  RETRY,
+  uploadSampleClips,
+  writeSubmission,
+} from '../support/finalTestData';
 
 let parent: Member;
 let otherParent: Member;
@@ -27,6 +33,8 @@ beforeEach(async () => {
     clips,
   };
 });
+
+afterEach(() => deleteSubmissions(parent));
 
 function submitTest(overrides: Partial<SubmitTestRequest> = {}, caller = parent): Promise<TestSubmission> {
   return callFunction(caller, 'submitTest', { ...request, ...overrides });

@@ -5,10 +5,16 @@ import { randomUUID } from 'node:crypto';
 import { applyTicketEvent } from '../../functions/src/workshops/applyTicketEvent';
 import { workshopsCleanup } from '../../functions/src/workshops/cleanup';
 import { buildWorkshop } from '../support/workshopBuilders';
-import { createTicket, createWorkshop, readTicket } from '../support/workshopData';
+import {
+  createTicket,
+  createWorkshop,
+  deleteCreatedWorkshops,
+  readTicket,
+  reserveWorkshopId,
+} from '../support/workshopData';
 
 const HOUR_MS = 3_600_000;
-const CHILD = { name: 'Teun', ageMonths: 9, swimLevel: 'newToWater' };
+const CHILD = { name: 'Teun', ageMonths: 9, swimLevel: 'newToWater' } as const;
 const SLOT = { groupName: 'Otters', startTime: '10:30' };
 
 let parent: Member;
@@ -18,13 +24,15 @@ beforeAll(async () => {
   [parent, staff] = await Promise.all([createMember(), createMember({ role: 'staff' })]);
 });
 
+afterAll(deleteCreatedWorkshops);
+
 describe('saveWorkshop', () => {
   function createThroughFunction(workshop: Workshop, caller = staff): Promise<unknown> {
     return callFunction(caller, 'saveWorkshop', { workshop, isNew: true });
   }
 
   test('derives startsAt from the local time and time zone', async () => {
-    const workshop = buildWorkshop({ id: randomUUID(), timeZone: 'Asia/Tokyo', startsAt: 0 });
+    const workshop = buildWorkshop({ id: reserveWorkshopId(), timeZone: 'Asia/Tokyo', startsAt: 0 });
 
     await createThroughFunction(workshop);
 
@@ -46,7 +54,7 @@ describe('saveWorkshop', () => {
 
   test('refuses a new workshop in the past', () =>
     expectRefusal(
-      createThroughFunction(buildWorkshop({ id: randomUUID(), date: '2020-01-01' })),
+      createThroughFunction(buildWorkshop({ id: reserveWorkshopId(), date: '2020-01-01' })),
       'startInPast',
     ));
 
@@ -154,6 +162,20 @@ test('applyTicketEvent ends refunded when a purchase and its refund arrive concu
   ]);
 
   expect((await readTicket(ids.ticketId))?.status).toBe('refunded');
+});
+
+test('child deletion erases only the details of that child', async () => {
+  const workshop = await createWorkshop();
+  const tickets = await Promise.all(
+    ['teun', 'mila'].map((childId) =>
+      createTicket(workshop, { userId: parent.userId, child: { ...CHILD, childId } }),
+    ),
+  );
+
+  await workshopsCleanup.deleteChildData?.(parent.userId, 'teun');
+
+  const storedTickets = await Promise.all(tickets.map(({ id }) => readTicket(id)));
+  expect(storedTickets.map((ticket) => ticket?.child)).toEqual([null, tickets[1].child]);
 });
 
 test('account deletion removes only the tickets of that account', async () => {

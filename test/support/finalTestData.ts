@@ -3,6 +3,7 @@ import { firestore } from './admin';
 import type { Certificate } from '@domain/certificates';
 import type { Child } from '@domain/children';
 import { getSubmissionId, type Assessment, type TestSubmission } from '@domain/finalTest';
+import { finalTestCleanup } from '../../functions/src/final-test/cleanup';
 
 export { uploadSampleClips, writeSubmission } from '../../dev/seed/writeSubmission';
 
@@ -17,4 +18,9 @@ export async function readSubmission(child: Child): Promise<TestSubmission | und
 export async function listCertificates(child: Child): Promise<Certificate[]> {
   const query = firestore.collection(`users/${child.userId}/certificates`).where('childId', '==', child.id);
   return (await query.get()).docs.map((snapshot) => snapshot.data() as Certificate);
+}
+
+/** The review queue is shared by all tests, so each removes what it added. */
+export async function deleteSubmissions({ userId }: { userId: string }): Promise<void> {
+  await finalTestCleanup.deleteAccountData?.(userId);
 }

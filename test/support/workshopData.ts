@@ -3,8 +3,22 @@ import { randomUUID } from 'node:crypto';
 import { firestore } from './admin';
 import { buildTicket, buildWorkshop } from './workshopBuilders';
 
+const createdWorkshopIds: string[] = [];
+
+/** Returns an unused id, whose workshop `deleteCreatedWorkshops` removes. */
+export function reserveWorkshopId(): string {
+  const workshopId = randomUUID();
+  createdWorkshopIds.push(workshopId);
+  return workshopId;
+}
+
+/** Staff see every workshop, so a test's own would crowd the list in later tests. */
+export async function deleteCreatedWorkshops(): Promise<void> {
+  await Promise.all(createdWorkshopIds.splice(0).map((id) => firestore.doc(`workshops/${id}`).delete()));
+}
+
 export async function createWorkshop(overrides: Partial<Workshop> = {}): Promise<Workshop> {
-  const workshop = buildWorkshop({ id: randomUUID(), ...overrides });
+  const workshop = buildWorkshop({ id: reserveWorkshopId(), ...overrides });
   await firestore.doc(`workshops/${workshop.id}`).set(workshop);
   return workshop;
 }

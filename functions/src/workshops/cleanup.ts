@@ -1,8 +1,16 @@
 import type { DataCleanup } from '../shared/dataCleanup';
 import { ticketsCollection } from './documents';
 
-// A ticket belongs to the account and is not linked to a child's profile, so it outlasts a deleted child.
 export const workshopsCleanup: DataCleanup = {
+  // The ticket belongs to the account, so it remains and can be used for another child.
+  async deleteChildData(userId, childId) {
+    const tickets = await ticketsCollection
+      .where('userId', '==', userId)
+      .where('child.childId', '==', childId)
+      .get();
+    await Promise.all(tickets.docs.map((ticket) => ticket.ref.update({ child: null })));
+  },
+
   async deleteAccountData(userId) {
     const tickets = await ticketsCollection.where('userId', '==', userId).get();
     await Promise.all(tickets.docs.map((ticket) => ticket.ref.delete()));

@@ -14,15 +14,15 @@ export const finalTestTranslations = {
     complete: 'All set to send for {{name}}’s diploma',
     needsRetry: {
       title: 'Nearly there',
-      message: 'Replace the clips in the feedback, then send {{name}}’s test again.',
+      message: 'Tap an exercise to replace its clip, then send {{name}}’s test again.',
     },
     submitted: {
       title: 'Clips sent',
       message: '{{name}}’s test is waiting for your instructor. The result appears here.',
     },
     inReview: {
-      title: 'Being watched',
-      message: 'Your instructor is watching {{name}}’s clips. The result appears here.',
+      title: 'With your instructor',
+      message: '{{name}}’s test is being reviewed. The result appears here.',
     },
   },
   feedbackTitle: 'Feedback from {{reviewerName}}',
@@ -64,7 +64,7 @@ export const finalTestTranslations = {
     confirm: 'Confirm and send',
     required: 'Enter the name to print.',
     tooLong: 'Use at most {{limit}} characters.',
-    unsupported: 'We’re sorry, our lettering doesn’t have {{characters}}. Please enter another spelling.',
+    unsupported: 'Please enter another spelling. We’re sorry, our lettering doesn’t have: {{characters}}',
   },
   diploma: {
     title: '{{name}} passed!',

@@ -9,8 +9,7 @@ const ageFieldsSchema = z
   .pipe(ticketChildSchema.shape.ageMonths);
 
 /** The server's schema, with the age entered as text in years and months. */
-export const ticketChildFormSchema = z.object({
-  name: ticketChildSchema.shape.name,
+export const ticketChildFormSchema = ticketChildSchema.extend({
   ageMonths: ageFieldsSchema,
   swimLevel: z.string().pipe(ticketChildSchema.shape.swimLevel),
 });
@@ -29,5 +28,5 @@ export function getSavedFields(child: TicketChild): TicketChildFields {
 /** Fills in the name, and the age that the child will have at the workshop. */
 export function getPrefilledFields(child: Child, workshop: Workshop): TicketChildFields {
   const ageMonths = child.birthDate ? getAgeInMonths(child.birthDate, new Date(workshop.startsAt)) : null;
-  return { name: child.name, ageMonths: getAgeFields(ageMonths), swimLevel: '' };
+  return { childId: child.id, name: child.name, ageMonths: getAgeFields(ageMonths), swimLevel: '' };
 }

@@ -3,7 +3,7 @@ export const workshopsTranslations = {
   ticketCount_one: '{{count}} ticket',
   ticketCount_other: '{{count}} tickets',
   start: '{{date}}, {{time}}',
-  timeZoneNote: 'Times are in {{city}} time',
+  timeZoneNote: '{{city}} time',
   past: 'Past',
   age: {
     months_zero: 'Newborn',
@@ -31,8 +31,8 @@ export const workshopsTranslations = {
     addDetails: 'Add your child’s details',
     editDetails: 'Edit {{name}}’s details',
     noDetails: 'No details given',
-    deadline: 'Details can be changed until {{deadline}}.',
-    deviceDeadline: 'Details can be changed until {{deadline}}, your time.',
+    deadline: 'Details lock on {{deadline}}.',
+    deviceDeadline: 'Details lock on {{deadline}}, your time.',
     locked:
       'Details are locked, as the workshop is less than 48 hours away. Tell us about changes at the pool.',
     missingTitle: 'This ticket is gone',

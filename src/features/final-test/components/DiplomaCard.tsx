@@ -7,20 +7,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   artworkColors,
-  beadColors,
+  Bead,
   Button,
   Card,
   createThemedStyles,
   illustrations,
   radii,
   Row,
+  sizes,
   spacing,
   Stack,
   Text,
   useTheme,
+  Wave,
 } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import { StatusBadge } from './StatusBadge';
+
+const BEAD_SIZE = 30;
 
 export function DiplomaCard({ name, certificateId }: { name: string; certificateId: string }): ReactElement {
   const { t } = useTranslation();
@@ -32,17 +36,19 @@ export function DiplomaCard({ name, certificateId }: { name: string; certificate
     <Card padding="none">
       <View aria-hidden style={styles.artwork}>
         <LinearGradient colors={[colors.surface, colors.headerBackgroundEnd]} style={styles.sky}>
+          <Wave width={sizes.maxContentWidth} depth={20} color="waveBack" crestWidth={56} offset={24} />
           <Image
             source={illustrations.home}
             accessibilityLabel=""
             contentFit="contain"
             style={styles.otters}
           />
+          <Wave width={sizes.maxContentWidth} depth={10} color="chainBackgroundStart" crestWidth={56} />
         </LinearGradient>
         <Row justify="space-evenly" style={styles.water}>
           <View style={styles.cord} />
           {BEAD_KEYS.map((beadKey) => (
-            <View key={beadKey} style={[styles.bead, { backgroundColor: beadColors[beadKey].base }]} />
+            <Bead key={beadKey} beadKey={beadKey} state="earned" size={BEAD_SIZE} isOnWater />
           ))}
         </Row>
       </View>
@@ -68,10 +74,9 @@ export function DiplomaCard({ name, certificateId }: { name: string; certificate
 
 const useStyles = createThemedStyles(({ colors }) => ({
   artwork: { overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  sky: { height: 128, alignItems: 'center', paddingTop: spacing.sm },
+  sky: { height: 132, alignItems: 'center', paddingTop: spacing.sm },
   otters: { width: 256, height: 135 },
   water: { height: 52, backgroundColor: colors.chainBackgroundStart },
   cord: { position: 'absolute', left: 0, right: 0, height: 3, backgroundColor: artworkColors.cord },
-  bead: { width: 24, height: 24, borderRadius: radii.pill },
   content: { padding: spacing.xl },
 }));

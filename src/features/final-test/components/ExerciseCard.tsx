@@ -28,6 +28,8 @@ interface ExerciseCardProps extends Pick<ViewProps, 'onLayout'> {
   exercise: Exercise;
   clip: TestClip | undefined;
   isExpanded: boolean;
+  /** Shows a tick. It is false for a clip that the reviewer may have asked to replace. */
+  isDone: boolean;
   /** Marks the exercise as the reason that the test cannot be submitted. */
   isHighlighted: boolean;
   onToggle: () => void;
@@ -39,6 +41,7 @@ export function ExerciseCard({
   exercise,
   clip,
   isExpanded,
+  isDone,
   isHighlighted,
   onToggle,
   onLayout,
@@ -70,7 +73,7 @@ export function ExerciseCard({
             <Text variant="rowTitle">{exercise.title}</Text>
             <ClipStatus clip={clip} isHighlighted={isHighlighted} />
           </Stack>
-          {clip && !isExpanded ? (
+          {isDone && !isExpanded ? (
             <IconTile icon={Check} tone="success" size={28} isRound />
           ) : (
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />

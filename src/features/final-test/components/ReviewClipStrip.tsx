@@ -48,6 +48,6 @@ export function ReviewClipStrip({ clips, watchedKeys, onWatch }: ReviewClipStrip
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  clip: { width: 132 },
-  thumbnail: { height: 80 },
+  clip: { width: 140 },
+  thumbnail: { height: 84 },
 });

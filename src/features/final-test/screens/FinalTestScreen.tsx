@@ -104,6 +104,7 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
             exercise={exercise}
             clip={clip}
             isExpanded={isExpanded}
+            isDone={clip !== undefined && status !== 'needsRetry'}
             isHighlighted={isHighlighted}
             onToggle={() => setSelectedKey(isExpanded ? null : exercise.key)}
             onLayout={({ nativeEvent }) => cardOffsetsRef.current.set(exercise.key, nativeEvent.layout.y)}

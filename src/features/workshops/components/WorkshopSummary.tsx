@@ -17,7 +17,7 @@ export function WorkshopSummary({ workshop, isOver = false }: WorkshopSummaryPro
   const styles = useStyles();
   const date = parseISO(workshop.date);
   const dateColor = isOver ? 'textSecondary' : 'primary';
-  const detailLines = [formatWorkshopStart(workshop), workshop.venue, formatTimeZoneNote(workshop)];
+  const detailLines = [formatWorkshopStart(workshop), formatTimeZoneNote(workshop), workshop.venue];
 
   return (
     <Row gap="md" align="flex-start">
