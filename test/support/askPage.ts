@@ -5,6 +5,6 @@ export function openTab(page: Page, name: string): Promise<void> {
 }
 
 export async function askQuestion(page: Page, text: string): Promise<void> {
-  await page.getByLabel(/^Ask about/).fill(text);
+  await page.getByLabel(/^Ask (about|a question)/).fill(text);
   await page.getByRole('button', { name: 'Send question' }).click();
 }
