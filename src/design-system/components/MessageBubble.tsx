@@ -24,7 +24,7 @@ export function MessageBubble({ isOwn, text, children, footer }: MessageBubblePr
       {children}
       {text ? (
         <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
-          <Text selectable color={isOwn ? 'onPrimary' : 'textPrimary'} style={styles.text}>
+          <Text selectable color={isOwn ? 'onPrimary' : 'textPrimary'} align="auto">
             {text}
           </Text>
         </View>
@@ -44,5 +44,4 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
   bubble: { maxWidth: '88%', paddingHorizontal: spacing.lg, paddingVertical: 11, borderRadius: radii.row },
   ownBubble: { backgroundColor: colors.primary, borderBottomRightRadius: TAIL_RADIUS },
   otherBubble: { ...elevation.card, backgroundColor: colors.surface, borderBottomLeftRadius: TAIL_RADIUS },
-  text: { textAlign: 'auto' },
 }));

@@ -84,6 +84,6 @@ function BackButton({ onBack }: Pick<NavigationHeaderProps, 'onBack'>): ReactEle
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
   titleRow: { minHeight: sizes.touchTarget },
-  largeTitle: { flexGrow: 1, maxWidth: '65%' },
+  largeTitle: { flexGrow: 1, flexShrink: 0, maxWidth: '65%' },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
 });

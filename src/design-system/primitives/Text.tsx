@@ -5,7 +5,8 @@ import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  /** `auto` follows the text's own script, for what users write. */
+  align?: 'left' | 'center' | 'right' | 'auto';
 }
 
 export function Text({
@@ -16,11 +17,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  // Without a fixed direction, a right-to-left name at the start would reverse an English sentence.
+  const writingDirection = align === 'auto' ? 'auto' : 'ltr';
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align, writingDirection }, style]}
       {...props}
     />
   );

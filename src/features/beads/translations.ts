@@ -26,7 +26,7 @@ export const beadsTranslations = {
     heading: 'Lessons for this bead',
     doneCount: '{{doneCount}} of {{total}} done',
     statuses: { done: 'Done · {{duration}}', open: 'To do · {{duration}}', locked: 'Locked · {{duration}}' },
-    earnedOn: '{{name}} earned this bead on {{date}}.',
+    earnedOn: 'Earned by {{name}} on {{date}}.',
     howToEarn: 'Finish these lessons together and the bead goes on {{name}}’s chain.',
     emptyTitle: 'No lessons here yet',
     emptyMessage: 'The instructor hasn’t added lessons for this bead. The route has plenty to practise.',

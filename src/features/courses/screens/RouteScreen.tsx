@@ -21,7 +21,12 @@ export function RouteScreen(): ReactElement {
   const child = useSelectedChild();
 
   return (
-    <Screen title={t('courses.title')} titleSize="large" headerRight={<ChildSwitcher />} isScrollable={false}>
+    <Screen
+      title={t('courses.title')}
+      titleSize="large"
+      headerRight={<ChildSwitcher isAgeHidden />}
+      isScrollable={false}
+    >
       <RouteList key={child.id} childId={child.id} />
     </Screen>
   );
