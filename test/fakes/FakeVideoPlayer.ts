@@ -5,8 +5,9 @@ export class FakeVideoPlayer {
   source: unknown;
   status = 'idle';
   playing = false;
-  playbackRate = 1;
   timeUpdateEventInterval = 0;
+  private rate = 1;
+  private playsAfterSeek = false;
   private positionSec = 0;
   private seekTargetSec: number | null = null;
   private isReleased = false;
@@ -24,6 +25,16 @@ export class FakeVideoPlayer {
   set currentTime(positionSec: number) {
     this.assertUsable();
     this.seekTargetSec = positionSec;
+  }
+
+  get playbackRate(): number {
+    return this.rate;
+  }
+
+  /** As on iOS, assigning a rate starts playback. */
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    this.setPlaying(true);
   }
 
   addListener(eventName: string, listener: Listener) {
@@ -46,6 +57,7 @@ export class FakeVideoPlayer {
   }
 
   pause(): void {
+    this.playsAfterSeek = false;
     this.setPlaying(false);
   }
 
@@ -63,6 +75,7 @@ export class FakeVideoPlayer {
   finishSeek(): void {
     this.positionSec = this.seekTargetSec ?? this.positionSec;
     this.seekTargetSec = null;
+    if (this.playsAfterSeek) this.setPlaying(true);
     this.emitTimeUpdate();
   }
 
@@ -73,7 +86,9 @@ export class FakeVideoPlayer {
     }
   }
 
+  /** As on Android, a player that ended without being paused plays again after a seek. */
   reachEnd(): void {
+    this.playsAfterSeek = true;
     this.emit('playToEnd');
     this.setPlaying(false);
   }

@@ -195,3 +195,27 @@ test('playing after the end restarts the video', () => {
 
   expect([player.currentTime, player.playing]).toEqual([0, true]);
 });
+
+describe('a player stays paused', () => {
+  test('when it loads without autoplay', () => {
+    expect(startPlayback({ autoplay: false }).player.playing).toBe(false);
+  });
+
+  test('when the rate changes', () => {
+    const { controller, player } = startPlayback({ autoplay: false });
+
+    controller.setRate(0.5);
+
+    expect(player.playing).toBe(false);
+  });
+
+  test('when it has finished and follows another device', () => {
+    const { controller, player } = startPlayback({ savedPositionSec: 175 });
+    player.reachEnd();
+
+    controller.followSavedPosition(10);
+    player.finishSeek();
+
+    expect(player.playing).toBe(false);
+  });
+});

@@ -1,19 +1,24 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PlaybackController } from '../playback/PlaybackController';
 
 interface LessonVideoProps {
   uri: string;
   controller: PlaybackController;
-  viewRef: Ref<VideoView>;
+  viewRef: RefObject<VideoView | null>;
   onError: () => void;
 }
 
 /** One player for one URI. In fullscreen the platform shows its own controls, which offer the embedded captions. */
 export function LessonVideo({ uri, controller, viewRef, onError }: LessonVideoProps): ReactElement {
   const player = useVideoPlayer(uri);
-  const handleError = useEffectEvent(onError);
+  const isFullscreenRef = useRef(false);
+  const handleError = useEffectEvent(() => {
+    // Android's fullscreen view would stay open on the released player.
+    if (isFullscreenRef.current) void viewRef.current?.exitFullscreen().finally(onError);
+    else onError();
+  });
 
   useEffect(() => controller.attach(player, () => handleError()), [controller, player]);
 
@@ -27,6 +32,8 @@ export function LessonVideo({ uri, controller, viewRef, onError }: LessonVideoPr
       // A SurfaceView ignores the rounded corners and draws over the cover on Android.
       surfaceType="textureView"
       fullscreenOptions={{ enable: true }}
+      onFullscreenEnter={() => (isFullscreenRef.current = true)}
+      onFullscreenExit={() => (isFullscreenRef.current = false)}
       style={styles.video}
     />
   );

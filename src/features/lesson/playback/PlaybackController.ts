@@ -61,6 +61,8 @@ export class PlaybackController {
       }
     };
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    // Android's default lowers the instructor's voice at slow rates.
+    player.preservesPitch = true;
     const subscriptions = [
       player.addListener('statusChange', ({ status }) => handleStatus(status)),
       player.addListener('timeUpdate', ({ currentTime }) => this.handleTimeUpdate(currentTime)),
@@ -78,7 +80,7 @@ export class PlaybackController {
   play(): void {
     if (this.tracker.positionSec >= this.durationSec - FINISHED_MARGIN_SEC) this.seekTo(0);
     this.setPlaying(true);
-    this.player?.play();
+    this.startPlayer();
   }
 
   pause(): void {
@@ -103,7 +105,7 @@ export class PlaybackController {
 
   setRate(rate: number): void {
     this.state.setState({ rate });
-    if (this.player) this.player.playbackRate = rate;
+    if (this.state.getState().isPlaying) this.startPlayer();
   }
 
   /**
@@ -119,13 +121,18 @@ export class PlaybackController {
   }
 
   private resumeOn(player: VideoPlayer): void {
-    const { isPlaying, rate } = this.state.getState();
     this.player = player;
-    player.playbackRate = rate;
     this.tracker.beginSeek(this.tracker.positionSec);
     this.movePlayerToPosition();
     this.state.setState({ isReady: true });
-    if (isPlaying) player.play();
+    if (this.state.getState().isPlaying) this.startPlayer();
+  }
+
+  /** The rate is assigned only here, because assigning it starts playback on iOS. */
+  private startPlayer(): void {
+    if (!this.player) return;
+    this.player.playbackRate = this.state.getState().rate;
+    this.player.play();
   }
 
   private detach(): void {
@@ -162,6 +169,7 @@ export class PlaybackController {
     if (!this.player) return;
     this.tracker.handleTimeUpdate(this.durationSec, false);
     this.state.setState({ positionSec: this.tracker.positionSec });
-    this.setPlaying(false);
+    // Otherwise Android starts playing again at the next seek.
+    this.pause();
   }
 }
