@@ -106,6 +106,17 @@ test('keeps an unsent edit when a snapshot arrives', async () => {
   expect(session.store.get(notes, 'a')?.text).toBe('edited');
 });
 
+test('keeps a document deleted when its first snapshot arrives before the deletion is sent', async () => {
+  const { session, send, saveNote } = await setUpOutbox();
+  holdNextRequest(send);
+  await saveNote('a', 'first');
+  session.store.remove(notes, 'a');
+
+  storeSnapshot(session, notes, [{ id: 'a', text: 'first' }]);
+
+  expect(session.store.list(notes)).toEqual([]);
+});
+
 test('shows a snapshot that arrived before the response once the entry is settled', async () => {
   const { session, send, saveNote } = await setUpOutbox();
   const request = holdNextRequest(send);

@@ -85,7 +85,9 @@ export class LocalStore {
         const row = missingRows.get(document.id);
         const serverData = JSON.stringify(document);
         missingRows.delete(document.id);
-        if (row && pendingIds.has(document.id)) this.setServerCopy(collection.name, document.id, serverData);
+        const isPending = pendingIds.has(document.id);
+        if (isPending && row) this.setServerCopy(collection.name, document.id, serverData);
+        else if (isPending) this.upsert(collection, document, { data: null, serverData });
         else if (row?.data !== serverData || row.serverData !== serverData) {
           this.upsert(collection, document, { data: serverData, serverData });
         }
@@ -155,7 +157,7 @@ export class LocalStore {
   private upsert<Document extends StoredDocument>(
     collection: Collection<Document>,
     document: Document,
-    copies: { data: string; serverData?: string },
+    copies: { data: string | null; serverData?: string },
   ): void {
     const columns = { ...getIndexColumns(collection, document), ...copies };
     this.database
