@@ -101,6 +101,15 @@ test('discards queued progress for a child deleted on another device', async () 
   await waitFor(() => expect([app.session.outbox.list(), app.server.get(PROGRESS_PATH)]).toEqual([[], null]));
 });
 
+test('removes the offline copy of an account that was deleted on another device', async () => {
+  const app = await renderApp();
+
+  app.server.delete(`users/${USER_ID}`);
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(() => expect(readCatalog(app.session)).toBeNull());
+});
+
 describe('the catalog', () => {
   test('is replaced together with its text after a publish', async () => {
     const app = await renderApp();

@@ -1,10 +1,11 @@
 import { getAccountMediaPrefix } from '@domain/media';
 import * as z from 'zod';
-import { deleteObjectsByPrefix, OBJECT_STORAGE_OPTIONS } from '../media/objectStorage';
+import { OBJECT_STORAGE_OPTIONS } from '../media/objectStorage';
 import { createRefusal, defineMemberCallable } from '../shared/defineCallable';
 import { firestore, getUserRef } from '../shared/firestore';
 import { getCustomerRef, type Customer } from './customers';
 import { FEATURE_CLEANUPS } from './featureCleanups';
+import { deleteMediaDirectory } from './mediaDeletion';
 import { deleteAuthUser } from './members';
 import { getResetStateRef } from './password-reset/resetState';
 
@@ -23,13 +24,16 @@ export const deleteAccount = defineMemberCallable(
   async (_input, { userId, profile, authTimeSec }) => {
     requireRecentSignIn(authTimeSec);
     await Promise.all(FEATURE_CLEANUPS.map(async (cleanup) => cleanup.deleteAccountData?.(userId)));
-    await deleteObjectsByPrefix(getAccountMediaPrefix(userId));
+    await deleteMediaDirectory(getAccountMediaPrefix(userId));
     await getResetStateRef(profile.email).delete();
 
     const deletedCustomer: Customer = { deletedAt: Date.now() };
     await getCustomerRef(profile.email).set(deletedCustomer);
-    await firestore.recursiveDelete(getUserRef(userId));
+    const collections = await getUserRef(userId).listCollections();
+    await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
     await deleteAuthUser(userId);
+    // Recursive again, for whatever another device wrote in the meantime.
+    await firestore.recursiveDelete(getUserRef(userId));
   },
   { ...OBJECT_STORAGE_OPTIONS, timeoutSeconds: 540 },
 );

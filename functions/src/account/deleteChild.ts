@@ -2,11 +2,12 @@ import type { DeletedChild } from '@domain/children';
 import { idSchema } from '@domain/ids';
 import { getChildMediaPrefix } from '@domain/media';
 import * as z from 'zod';
-import { deleteObjectsByPrefix, OBJECT_STORAGE_OPTIONS } from '../media/objectStorage';
+import { OBJECT_STORAGE_OPTIONS } from '../media/objectStorage';
 import { getProgressRef } from '../progress/updateProgress';
 import { defineMemberCallable } from '../shared/defineCallable';
 import { getUserRef } from '../shared/firestore';
 import { FEATURE_CLEANUPS } from './featureCleanups';
+import { deleteMediaDirectory } from './mediaDeletion';
 
 export const deleteChild = defineMemberCallable(
   z.object({ childId: idSchema }),
@@ -17,7 +18,7 @@ export const deleteChild = defineMemberCallable(
 
     await Promise.all(FEATURE_CLEANUPS.map(async (cleanup) => cleanup.deleteChildData?.(userId, childId)));
     await getProgressRef(userId, childId).delete();
-    await deleteObjectsByPrefix(getChildMediaPrefix(userId, childId));
+    await deleteMediaDirectory(getChildMediaPrefix(userId, childId));
   },
   { ...OBJECT_STORAGE_OPTIONS, timeoutSeconds: 300 },
 );

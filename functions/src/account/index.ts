@@ -6,3 +6,4 @@ export { sendResetCode } from './password-reset/sendResetCode';
 export { verifyResetCode } from './password-reset/verifyResetCode';
 export { listStaff, setRole } from './roles';
 export { updateDisplayName } from './updateDisplayName';
+export { sweepDeletedMedia } from './mediaDeletion';

@@ -2,7 +2,7 @@ import type { Profile, Role } from '@domain/profile';
 import { createContext, useContext } from 'react';
 import { BackendError } from '@/services/backend/BackendError';
 import { createRetryingTask, subscribeWithRetry } from '@/services/network/retry';
-import { useSession, type Session } from '@/services/session';
+import { signOutAndDeleteLocalData, useSession, type Session } from '@/services/session';
 import {
   storeSnapshot,
   useDocument,
@@ -16,7 +16,7 @@ import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe';
 export const profileCollection: Collection<Profile> = { name: 'profile' };
 
 export function startProfileSync(session: Session): Unsubscribe {
-  const { auth, backend } = session.services;
+  const { auth, backend, crashReporter } = session.services;
   let latestProfile: Profile | null = null;
 
   // The role is stored only once the token carries it, so that no staff screen opens with a token that is refused.
@@ -27,6 +27,11 @@ export function startProfileSync(session: Session): Unsubscribe {
   });
 
   function handleProfile(profile: Profile | null): void {
+    // The account was deleted, possibly on another device.
+    if (!profile && readProfile(session)) {
+      signOutAndDeleteLocalData(session).catch(crashReporter.reportError);
+      return;
+    }
     latestProfile = profile;
     storeTask.request();
   }

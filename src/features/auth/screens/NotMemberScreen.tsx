@@ -5,7 +5,7 @@ import { signOutAndDeleteLocalData, useSession } from '@/services/session';
 import { showErrorToast } from '@/services/toast';
 import { useOpenWebsitePage } from '@/services/website/useOpenWebsitePage';
 
-/** For a user who registered directly with Firebase, or whose account was deleted on another device. */
+/** For a user who registered directly with Firebase. */
 export function NotMemberScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
