@@ -15,7 +15,7 @@ export interface LessonProgress {
 
 /** The document `users/{userId}/progress/{childId}`. */
 export interface Progress {
-  /** Incremented by every server write, so that a device can discard a copy that arrives late. */
+  /** Raised by every server write, so that a device can discard a copy that arrives late. */
   revision: number;
   lessons: Record<string, LessonProgress>;
   beads: BeadStatuses;

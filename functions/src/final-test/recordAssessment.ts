@@ -5,7 +5,7 @@ import { unlockStamps } from '@domain/stamps';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { deleteObject } from '../media/objectStorage';
-import { getProgressRef } from '../progress/updateProgress';
+import { getNextRevision, getProgressRef } from '../progress/updateProgress';
 import { firestore } from '../shared/firestore';
 import { loadCatalog } from '../shared/loadCatalog';
 import { isWriteConflict } from '../shared/updateWithPrecondition';
@@ -21,7 +21,7 @@ async function addStampWrite(batch: WriteBatch, { userId, childId }: AttemptRefe
   const current: Progress = { ...EMPTY_PROGRESS, ...snapshot.data() };
   const progress = {
     ...current,
-    revision: current.revision + 1,
+    revision: getNextRevision(current),
     stamps: unlockStamps(current.stamps, catalog.stamps, { hasPassedTest: true }, Date.now()),
   };
   if (snapshot.exists) batch.update(snapshot.ref, progress, { lastUpdateTime: snapshot.updateTime });

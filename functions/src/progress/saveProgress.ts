@@ -24,10 +24,11 @@ export const saveProgress = defineMemberCallable(
       loadEntitlements(userId),
       requireChild(userId, childId),
     ]);
-    const { progress, outcomes } = await updateProgress(userId, childId, (current) =>
-      acceptEntries(current, entries, { catalog, entitlements, serverTime: Date.now() }),
-    );
-    if (progress.revision === 1) await removeProgressIfChildDeleted(userId, childId);
+    const { progress, outcomes, isFirstWrite } = await updateProgress(userId, childId, (current) => ({
+      ...acceptEntries(current, entries, { catalog, entitlements, serverTime: Date.now() }),
+      isFirstWrite: current.revision === 0,
+    }));
+    if (isFirstWrite) await removeProgressIfChildDeleted(userId, childId);
     return { progress, outcomes, serverTime: Date.now() };
   },
 );

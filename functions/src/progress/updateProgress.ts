@@ -8,6 +8,11 @@ export function getProgressRef(userId: string, childId: string): DocumentReferen
   return getUserRef(userId).collection('progress').doc(childId);
 }
 
+/** Follows the clock, so that devices also accept writes made after the database was restored from a backup. */
+export function getNextRevision(current: Progress): number {
+  return Math.max(current.revision + 1, Date.now());
+}
+
 /** Atomically replaces the child's progress, and writes nothing when it is unchanged. */
 export function updateProgress<Result extends { progress: Progress }>(
   userId: string,
@@ -18,7 +23,7 @@ export function updateProgress<Result extends { progress: Progress }>(
     const current = { ...EMPTY_PROGRESS, ...stored };
     const result = computeProgress(current);
     if (isDeepStrictEqual(result.progress, current)) return { result };
-    const progress = { ...result.progress, revision: current.revision + 1 };
+    const progress = { ...result.progress, revision: getNextRevision(current) };
     return { data: progress, result: { ...result, progress } };
   });
 }
