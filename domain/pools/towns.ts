@@ -48,18 +48,19 @@ export function parseTowns(text: string): IndexedTown[] {
 }
 
 /**
- * Returns up to `limit` of `towns`, which are sorted by descending population: those whose name starts with
- * `query`, then those with a later word that does. Text after a comma in `query` narrows the region.
+ * Searches `towns`, which are sorted by descending population, for a word that starts with `query`. Returns the
+ * first `limit` matches, and after them any exact match. Text after a comma in `query` narrows the region.
  */
 export function searchTowns(towns: IndexedTown[], query: string, limit: number): Town[] {
   const [nameKey = '', regionKey = ''] = query.split(',').map(createSearchKey);
   if (!nameKey) return [];
 
-  const laterWordKey = ` ${nameKey}`;
-  const matches = [
-    ...towns.filter(({ searchKey }) => searchKey.startsWith(nameKey)),
-    ...towns.filter(({ searchKey }) => !searchKey.startsWith(nameKey) && searchKey.includes(laterWordKey)),
-  ];
-  const isInRegion = (town: Town): boolean => ` ${createSearchKey(town.region)}`.includes(` ${regionKey}`);
-  return (regionKey ? matches.filter(isInRegion) : matches).slice(0, limit);
+  return towns
+    .filter((town) => hasWordPrefix(town.searchKey, nameKey))
+    .filter((town) => !regionKey || hasWordPrefix(createSearchKey(town.region), regionKey))
+    .filter((town, index) => index < limit || town.searchKey === nameKey);
+}
+
+function hasWordPrefix(searchKey: string, prefix: string): boolean {
+  return searchKey.startsWith(prefix) || searchKey.includes(` ${prefix}`);
 }

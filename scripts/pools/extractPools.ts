@@ -17,11 +17,15 @@ export interface PoolExtraction {
   duplicateCount: number;
 }
 
-/** An OpenStreetMap id survives a correction. Other ids are unique only within one file, so they are not used. */
-function createPlaceId({ fields }: SourceRecord, name: string, { lat, lng }: Coordinates): string {
-  const osmId = [fields.get('id') ?? '', `${fields.get('type')}/${fields.get('id')}`].find((id) =>
+function readOsmId({ fields }: SourceRecord): string | undefined {
+  return [fields.get('id') ?? '', `${fields.get('type')}/${fields.get('id')}`].find((id) =>
     OSM_ID_PATTERN.test(id),
   );
+}
+
+/** An OpenStreetMap id survives a correction. Other ids are unique only within one file, so they are not used. */
+function createPlaceId(record: SourceRecord, name: string, { lat, lng }: Coordinates): string {
+  const osmId = readOsmId(record);
   if (osmId) return OSM_PLACE_ID_PREFIX + osmId.replace('/', '-');
   const identity = [createSearchKey(name), lat.toFixed(4), lng.toFixed(4)].join('|');
   return createHash('sha256').update(identity).digest('hex').slice(0, 16);
@@ -45,7 +49,11 @@ function createErrorReport(errorMessages: string[]): PoolFileError {
 
 /** Returns the distinct public pools that have a name. Throws if one of them is invalid. */
 export function extractPools({ columnNames, records }: SourceTable, options: ColumnOptions): PoolExtraction {
-  const nameColumn = requireColumn(columnNames, '--name-column', options.nameColumn, NAME_COLUMNS);
+  // An OpenStreetMap export has no `name` column when none of its pools has a name.
+  const canLackNames = !options.nameColumn && records.every((record) => readOsmId(record));
+  const nameColumn = canLackNames
+    ? 'name'
+    : requireColumn(columnNames, '--name-column', options.nameColumn, NAME_COLUMNS);
   const readAddress = createAddressReader(columnNames, options);
 
   const publicRecords = records.filter(

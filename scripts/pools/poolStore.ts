@@ -40,15 +40,9 @@ export function savePools(pools: Pool[], credit?: string): Promise<void> {
   );
 }
 
-/** Rebuilds the tiles that devices download from the `pools` collection, and returns the pool count. */
-export async function publishPoolCatalog(): Promise<number> {
-  const documents = (await firestore.collection('pools').get()).docs.map(parsePoolDocument);
-  const tiles = buildTiles(documents.map(({ pool }) => pool));
-  const catalog: PoolCatalog = {
-    id: POOL_CATALOG_ID,
-    tiles: tiles.map(computeTileBounds),
-    credits: [...new Set(documents.flatMap(({ credit }) => credit ?? []))].sort(),
-  };
+export async function writePoolCatalog(pools: Pool[], credits: string[]): Promise<void> {
+  const tiles = buildTiles(pools);
+  const catalog: PoolCatalog = { id: POOL_CATALOG_ID, tiles: tiles.map(computeTileBounds), credits };
 
   // In this order, poolCatalog/current never names a tile that does not exist.
   const collection = firestore.collection('poolCatalog');
@@ -58,5 +52,13 @@ export async function publishPoolCatalog(): Promise<number> {
   const currentIds = new Set([POOL_CATALOG_ID, ...tiles.map((tile) => tile.id)]);
   const obsoleteRefs = (await collection.listDocuments()).filter((ref) => !currentIds.has(ref.id));
   await writeInBulk((writer) => obsoleteRefs.map((ref) => writer.delete(ref)));
-  return documents.length;
+}
+
+/** Rebuilds the tiles that devices download from the `pools` collection, and returns the pool count. */
+export async function publishPoolCatalog(): Promise<number> {
+  const documents = (await firestore.collection('pools').get()).docs.map(parsePoolDocument);
+  const pools = documents.map(({ pool }) => pool);
+  const credits = new Set(documents.flatMap(({ credit }) => credit ?? []));
+  await writePoolCatalog(pools, [...credits].sort());
+  return pools.length;
 }

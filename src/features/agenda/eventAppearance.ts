@@ -14,6 +14,6 @@ interface EventAppearance {
 
 export const EVENT_APPEARANCES: Record<EventType, EventAppearance> = {
   live: { icon: Radio, tone: 'warning', markColor: 'accent', illustration: illustrations.pool },
-  call: { icon: Phone, tone: 'primary', markColor: 'waveFront', illustration: illustrations.bath },
+  call: { icon: Phone, tone: 'primary', markColor: 'primary', illustration: illustrations.bath },
   challenge: { icon: Flag, tone: 'success', markColor: 'success', illustration: lessonCovers.glide },
 };

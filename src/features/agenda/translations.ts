@@ -94,8 +94,7 @@ export const agendaTranslations = {
       titleRequired: 'Give the event a title.',
       titleTooLong: 'Use at most 80 characters.',
       descriptionTooLong: 'Use at most 1,000 characters.',
-      playbackIdInvalid:
-        'Enter only the ID, not the whole link: letters, digits, dots, dashes and underscores.',
+      playbackIdInvalid: 'Enter only the ID, without the link or spaces.',
       endNotAfterStart: 'The end must be after the start.',
       durationTooLong: 'An event can last a year at most.',
       endInPast: 'The end must be in the future.',

@@ -1,10 +1,9 @@
 import { hasEventEnded, isWatchable, type AgendaEvent } from '@domain/agenda';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, EmptyState, Icon, QueryView } from '@/design-system';
+import { Badge, Button, EmptyState, QueryView } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import { useSyncedDocuments } from '@/services/store';
 import { eventsCollection } from '../events';
@@ -42,7 +41,6 @@ function AgendaEditor({ events }: { events: AgendaEvent[] }): ReactElement {
         event={event}
         subtitle={`${t(`agenda.types.${event.type}`)} · ${formatEventSpan(event)}`}
         badge={lacksStream && <Badge tone="warning" icon={VideoOff} label={t('agenda.editor.noStream')} />}
-        action={<Icon icon={ChevronRight} color="textSecondary" size={20} />}
         onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
       />
     );

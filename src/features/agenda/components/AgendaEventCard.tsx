@@ -7,8 +7,8 @@ import { useAppNavigation } from '@/features/routes';
 import { useDocument } from '@/services/store';
 import { challengeJoinsCollection } from '../challengeJoins';
 import { formatEventSpan } from '../formatEventTime';
-import { EventAction } from './EventAction';
 import { EventCard } from './EventCard';
+import { renderEventAction } from './renderEventAction';
 import { renderStatusBadge } from './renderStatusBadge';
 
 export function AgendaEventCard({ event, now }: { event: AgendaEvent; now: number }): ReactElement {
@@ -24,7 +24,7 @@ export function AgendaEventCard({ event, now }: { event: AgendaEvent; now: numbe
         renderStatusBadge(event, now) ??
         (hasJoined && <Badge tone="success" icon={Check} label={t('agenda.joined')} />)
       }
-      action={<EventAction event={event} now={now} />}
+      action={renderEventAction(event, now)}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     />
   );

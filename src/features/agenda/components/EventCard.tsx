@@ -1,7 +1,8 @@
 import type { AgendaEvent } from '@domain/agenda';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Pressable, spacing, Stack, Text } from '@/design-system';
+import { Card, Icon, Pressable, spacing, Stack, Text } from '@/design-system';
 import { EVENT_APPEARANCES } from '../eventAppearance';
 import { DateTile } from './DateTile';
 
@@ -9,7 +10,7 @@ interface EventCardProps {
   event: AgendaEvent;
   subtitle: string;
   badge?: ReactNode;
-  /** A separate control on the right. */
+  /** A separate control on the right, in place of the chevron. */
   action?: ReactNode;
   onPress: () => void;
 }
@@ -26,21 +27,16 @@ export function EventCard({ event, subtitle, badge, action, onPress }: EventCard
           </Text>
           {badge ? <View style={styles.badge}>{badge}</View> : null}
         </Stack>
+        {action ? null : <Icon icon={ChevronRight} color="textSecondary" size={20} />}
       </Pressable>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingRight: spacing.sm,
-  },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   badge: { marginTop: spacing.xs },
+  action: { marginLeft: -spacing.sm, marginRight: spacing.md },
 });

@@ -7,8 +7,8 @@ import { useDocuments } from '@/services/store';
 import { eventsCollection } from '../events';
 import { formatEventSpan, formatShortDay, formatTime } from '../formatEventTime';
 import { useAgendaClock } from '../hooks/useAgendaClock';
-import { EventAction } from './EventAction';
 import { EventCard } from './EventCard';
+import { renderEventAction } from './renderEventAction';
 
 const DAYS_PER_WEEK = 7;
 
@@ -30,7 +30,7 @@ export function NextEventCard(): ReactElement | null {
     <EventCard
       event={event}
       subtitle={describeEvent(event, now)}
-      action={<EventAction event={event} now={now} />}
+      action={renderEventAction(event, now)}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     />
   );

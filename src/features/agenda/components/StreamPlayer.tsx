@@ -1,10 +1,11 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useReducer, type ReactElement } from 'react';
+import { useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, createThemedStyles, Notice, radii, useTheme } from '@/design-system';
+import { Button, createThemedStyles, radii, useTheme } from '@/design-system';
 import { useIsOnline } from '@/services/network/connectivity';
+import { StreamMessage } from './StreamMessage';
 
 /** A stream's address fails until the broadcast begins, and viewers are let in before that. */
 const STREAM_RETRY_DELAY_MS = 10_000;
@@ -30,10 +31,14 @@ function StreamAttempt({ url, label, onRetry }: StreamAttemptProps): ReactElemen
   const isOnline = useIsOnline();
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const hasStarted = useRef(false);
 
+  // `status` returns to readyToPlay after every stall, which must not undo a pause.
   useEffect(() => {
+    if (status !== 'readyToPlay' || hasStarted.current) return;
+    hasStarted.current = true;
     player.play();
-  }, [player]);
+  }, [player, status]);
 
   useEffect(() => {
     if (status !== 'error') return;
@@ -43,13 +48,12 @@ function StreamAttempt({ url, label, onRetry }: StreamAttemptProps): ReactElemen
 
   if (status === 'error') {
     return (
-      <Notice
-        tone="warning"
+      <StreamMessage
         title={t('agenda.live.errorTitle')}
         message={t(isOnline ? 'agenda.live.errorMessage' : 'agenda.live.offlineMessage')}
       >
-        <Button variant="surface" size="medium" label={t('common.tryAgain')} onPress={onRetry} />
-      </Notice>
+        <Button variant="tonal" size="medium" label={t('common.tryAgain')} onPress={onRetry} />
+      </StreamMessage>
     );
   }
   return (

@@ -1,12 +1,12 @@
 import { buildStreamUrl, type AgendaEvent } from '@domain/agenda';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen } from '@/design-system';
+import { Screen } from '@/design-system';
 import type { ScreenProps } from '@/features/routes';
 import { useServices } from '@/services/services';
 import { EventLoader } from '../components/EventLoader';
 import { EventSummary } from '../components/EventSummary';
+import { StreamMessage } from '../components/StreamMessage';
 import { StreamPlayer } from '../components/StreamPlayer';
 import { useAgendaClock } from '../hooks/useAgendaClock';
 
@@ -29,11 +29,7 @@ function LiveStream({ event }: { event: AgendaEvent }): ReactElement {
           label={t('agenda.live.playerLabel', { title: event.title })}
         />
       ) : (
-        <Notice
-          icon={VideoOff}
-          title={t('agenda.live.notReadyTitle')}
-          message={t('agenda.live.notReadyMessage')}
-        />
+        <StreamMessage title={t('agenda.live.notReadyTitle')} message={t('agenda.live.notReadyMessage')} />
       )}
       <EventSummary event={event} now={now} />
     </Screen>

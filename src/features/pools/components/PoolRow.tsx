@@ -31,12 +31,14 @@ export function PoolRow({ pool, onPress }: PoolRowProps): ReactElement {
         variant="tonal"
         label={t('pools.directionsTo', { name: pool.name })}
         onPress={() => openDirections(pool)}
+        style={styles.directions}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  directions: { marginRight: spacing.md },
   details: { flex: 1, gap: 2, paddingVertical: 14, paddingLeft: spacing.lg, paddingRight: spacing.md },
 });

@@ -4,12 +4,13 @@ import { useMemo, useState } from 'react';
 import type { MapCamera } from '@/services/pool-map/poolMap';
 import { useNearestPools } from './useNearestPools';
 
-const FRAMED_POOL_COUNT = 4;
+const FRAMED_POOL_COUNT = 3;
+const DISTANT_POOL_COUNT = 5;
 const FRAME_MARGIN_FACTOR = 1.3;
 const SINGLE_POOL_RADIUS_METERS = 1500;
 
 interface PoolMapState {
-  /** The pools nearest to the origin. */
+  /** The nearby pools, or else a few distant ones, nearest to the origin first. */
   listedPools: PoolWithDistance[];
   /** The pools nearest to the centre of the map, with their distance from the origin. */
   pinnedPools: PoolWithDistance[];
@@ -35,9 +36,10 @@ export function usePoolMap(origin: Coordinates): PoolMapState {
   const [selectedPool, selectPool] = useState<PoolWithDistance | null>(null);
   const [focusCamera, setFocusCamera] = useState<MapCamera | null>(null);
   const [mapCenter, setMapCenter] = useState(origin);
-  const listedPools = useNearestPools(origin);
+  const nearestPools = useNearestPools(origin);
+  const nearbyPools = nearestPools.filter(isNearby);
   const poolsAtMapCenter = useNearestPools(mapCenter);
-  const initialCamera = useMemo(() => frameNearestPools(origin, listedPools), [origin, listedPools]);
+  const initialCamera = useMemo(() => frameNearestPools(origin, nearestPools), [origin, nearestPools]);
 
   function focusPool(pool: PoolWithDistance): void {
     selectPool(pool);
@@ -46,7 +48,7 @@ export function usePoolMap(origin: Coordinates): PoolMapState {
   }
 
   return {
-    listedPools,
+    listedPools: nearbyPools.length > 0 ? nearbyPools : nearestPools.slice(0, DISTANT_POOL_COUNT),
     pinnedPools: poolsAtMapCenter.map((pool) => ({ ...pool, distanceMeters: getDistance(origin, pool) })),
     selectedPool,
     camera: focusCamera ?? initialCamera,

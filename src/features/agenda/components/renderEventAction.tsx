@@ -1,11 +1,10 @@
 import { canScheduleReminder, isLiveWindowOpen, isWatchable, type AgendaEvent } from '@domain/agenda';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, IconButton } from '@/design-system';
+import { IconButton } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import { useReminder } from '../hooks/useReminder';
 
@@ -26,21 +25,22 @@ function ReminderButton({ event }: { event: AgendaEvent }): ReactElement {
   );
 }
 
-/** The shortcut on an event's card: to the stream while it is open, and before that to the reminder. */
-export function EventAction({ event, now }: { event: AgendaEvent; now: number }): ReactElement {
+function WatchButton({ event }: { event: AgendaEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  if (isWatchable(event) && isLiveWindowOpen(event, now)) {
-    return (
-      <IconButton
-        icon={Play}
-        variant="accent"
-        label={t('agenda.live.watchEvent', { title: event.title })}
-        onPress={() => navigation.navigate('LiveStream', { eventId: event.id })}
-      />
-    );
-  }
-  if (canScheduleReminder(event, now)) return <ReminderButton event={event} />;
-  return <Icon icon={ChevronRight} color="textSecondary" size={20} />;
+  return (
+    <IconButton
+      icon={Play}
+      variant="accent"
+      label={t('agenda.live.watchEvent', { title: event.title })}
+      onPress={() => navigation.navigate('LiveStream', { eventId: event.id })}
+    />
+  );
+}
+
+/** Returns the shortcut for an event's card: to the stream while it is open, and before that to the reminder. */
+export function renderEventAction(event: AgendaEvent, now: number): ReactElement | null {
+  if (isWatchable(event) && isLiveWindowOpen(event, now)) return <WatchButton event={event} />;
+  return canScheduleReminder(event, now) ? <ReminderButton event={event} /> : null;
 }
