@@ -6,6 +6,7 @@ import { readFile } from 'node:fs/promises';
 import { putObject } from '../../functions/src/media/objectStorage';
 import { getAdventuresRef } from '../../functions/src/passport/adventureCollections';
 import { awardStamps } from '../../functions/src/progress/awardStamps';
+import { firestore } from '../../functions/src/shared/firestore';
 import { FAMILY_LOGIN } from '../logins';
 
 export interface SampleAdventure {
@@ -38,6 +39,7 @@ export async function writeAdventures(
   childId: string,
   samples: SampleAdventure[],
 ): Promise<void> {
+  const batch = firestore.batch();
   for (const [index, { photoName, daysAgo, place, note }] of samples.entries()) {
     const id = `${childId}-${index}`;
     const photoId = buildUploadMediaId({ purpose: 'adventure', userId, childId }, id, 'photo');
@@ -47,8 +49,9 @@ export async function writeAdventures(
 
     const photo = await readFile(`dev/sample-media/photos/${photoName}.jpg`);
     await putObject(photoId, photo, MEDIA_FORMATS.photo.contentType);
-    await getAdventuresRef(userId).doc(id).set(adventure);
+    batch.set(getAdventuresRef(userId).doc(id), adventure);
   }
+  await batch.commit();
   await awardStamps(userId, childId, { adventureCount: samples.length });
 }
 

@@ -108,6 +108,7 @@ export const Paths = {
   cache: new Directory('file:///nonexistent/cache'),
   availableDiskSpace: 10_000_000_000,
   join: joinUri,
+  basename: path.posix.basename,
   info(uri: string) {
     const stats = fs.statSync(fileURLToPath(uri), { throwIfNoEntry: false });
     return { exists: stats !== undefined, isDirectory: stats?.isDirectory() ?? null };

@@ -123,6 +123,12 @@ describe('a video', () => {
     expect(await pickLibraryVideo(null)).toEqual({ status: 'videoTooLong' });
   });
 
+  test('is rejected when the compressor returns the original, which has its location', async () => {
+    jest.mocked(compressor.Video.compress).mockImplementationOnce(async (uri) => uri);
+
+    await expect(pickLibraryVideo(5000)).rejects.toThrow('returned its input');
+  });
+
   test('gets a thumbnail of 480 pixels', async () => {
     expect(await pickLibraryVideo(5000)).toMatchObject({
       media: { thumbnailUri: 'file:///cache/frame.360x480.jpeg' },

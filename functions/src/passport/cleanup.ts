@@ -1,11 +1,10 @@
 import type { DataCleanup } from '../shared/dataCleanup';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { getAdventuresRef, getDeletedAdventuresRef } from './adventureCollections';
 
 export const passportCleanup: DataCleanup = {
   async deleteChildData(userId, childId) {
-    for (const collectionRef of [getAdventuresRef(userId), getDeletedAdventuresRef(userId)]) {
-      const { docs } = await collectionRef.where('childId', '==', childId).select().get();
-      await Promise.all(docs.map((snapshot) => snapshot.ref.delete()));
-    }
+    await deleteQueryResults(getAdventuresRef(userId).where('childId', '==', childId));
+    await deleteQueryResults(getDeletedAdventuresRef(userId).where('childId', '==', childId));
   },
 };

@@ -5,7 +5,7 @@ import {
   MAX_VIDEO_DIMENSION_PX,
   MAX_VIDEO_DURATION_SEC,
 } from '@domain/media';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
   getPendingResultAsync,
@@ -54,6 +54,9 @@ async function prepareVideo(asset: ImagePickerAsset, onProgress: ProgressListene
     onProgress,
   );
   const uri = toFileUri(compressedPath);
+  // When the export fails on iOS, the library returns its input, which still has its location.
+  if (Paths.basename(uri) === Paths.basename(asset.uri))
+    throw new Error('Video.compress returned its input file');
   const firstFrame = await createVideoThumbnail(uri);
   const thumbnailUri = await compressPhoto(toFileUri(firstFrame.path), MAX_THUMBNAIL_DIMENSION_PX);
   const sizeBytes = new File(uri).size;

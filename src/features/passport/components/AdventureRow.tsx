@@ -43,11 +43,11 @@ export const AdventureRow = memo(function AdventureRow({
           <Text variant="overline" color="textSecondary">
             {formatAdventureDate(adventure.date)}
           </Text>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" align="auto" numberOfLines={2}>
             {adventure.place || t('passport.adventures.untitled')}
           </Text>
           {adventure.note ? (
-            <Text variant="small" color="textSecondary" numberOfLines={2}>
+            <Text variant="small" color="textSecondary" align="auto" numberOfLines={2}>
               {adventure.note}
             </Text>
           ) : null}

@@ -68,11 +68,15 @@ export function AdventureScreen({ navigation, route }: ScreenProps<'Adventure'>)
           <Text variant="overline" color="textSecondary">
             {format(parseISO(adventure.date), 'EEEE d MMMM yyyy')}
           </Text>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" align="auto">
             {place}
           </Text>
         </Stack>
-        {adventure.note ? <Text selectable>{adventure.note}</Text> : null}
+        {adventure.note ? (
+          <Text selectable align="auto">
+            {adventure.note}
+          </Text>
+        ) : null}
         <UploadStatus adventureId={adventure.id} />
       </Card>
       <ConfirmDialog
