@@ -13,6 +13,9 @@ import type { Asset, SourceLesson } from './types';
 const LESSONS_DIRECTORY = 'lessons';
 const DEFAULT_ILLUSTRATION = 'pool';
 const MAX_BODY_LENGTH = 20_000;
+/** Markdown reads such a line as text, which would join its section to the previous one. */
+const MALFORMED_HEADING_PATTERN = /^#{2,}[^#\t ]/;
+const CONTROL_CHARACTER_PATTERN = /(?!\t)\p{Control}/u;
 const FRONT_MATTER_PATTERN = /^---\n(.*\n)*?---(\n|$)/;
 /** Hidden files, editors' backups and the files that Windows adds to a directory. */
 const IGNORED_NAME_PATTERN = /^[.~]|~$|^(thumbs\.db|desktop\.ini)$/i;
@@ -88,6 +91,10 @@ function findBodyProblems(file: string, bodyMarkdown: string): ContentProblem[] 
   if (!safetyNote) addProblem(`## ${SECTION_HEADINGS.safetyNote}`, 'needs a safety note');
   if (bodyMarkdown.length > MAX_BODY_LENGTH) {
     addProblem('body', `must have at most ${MAX_BODY_LENGTH} characters, found ${bodyMarkdown.length}`);
+  }
+  for (const line of bodyMarkdown.split('\n')) {
+    if (MALFORMED_HEADING_PATTERN.test(line)) addProblem('body', `a heading needs a space after its # signs: ${line}`);
+    if (CONTROL_CHARACTER_PATTERN.test(line)) addProblem('body', `remove the control character in ${JSON.stringify(line)}`);
   }
   void marked.walkTokens(marked.lexer(bodyMarkdown), (token) => {
     if (token.type !== 'image' && token.type !== 'html') return;

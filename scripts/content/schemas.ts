@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 const MAX_STAGE_COUNT = 3;
 const MAX_AGE_MONTHS = 18 * 12;
+const EMPTY_LIST_MESSAGE = 'needs at least one entry';
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1, 'must not be empty').max(maxLength, `must have at most ${maxLength} characters`);
@@ -34,13 +35,13 @@ function createListSchema<Entry extends z.ZodType<Record<Key, string>>, Key exte
 }
 
 export const stagesSchema = createListSchema('id', z.strictObject({ id: idSchema, title: titleSchema }))
-  .min(1)
+  .min(1, EMPTY_LIST_MESSAGE)
   .max(MAX_STAGE_COUNT);
 
 export const coursesSchema = createListSchema(
   'id',
   z.strictObject({ id: idSchema, stage: idSchema, title: titleSchema, price: priceSchema.nullish() }),
-).min(1);
+).min(1, EMPTY_LIST_MESSAGE);
 
 const stampFields = { id: idSchema, title: createTextSchema(30) };
 
@@ -61,12 +62,12 @@ export const exercisesSchema = createListSchema(
     illustration: z.enum(LESSON_ILLUSTRATIONS),
     instructions: createTextSchema(500),
   }),
-).min(1);
+).min(1, EMPTY_LIST_MESSAGE);
 
 export const tiersSchema = createListSchema(
   'id',
   z.strictObject({ id: z.enum(['monthly', 'yearly']), price: priceSchema }),
-).min(1);
+).min(1, EMPTY_LIST_MESSAGE);
 
 export const filesSchema = createListSchema(
   'id',

@@ -20,7 +20,9 @@ export function parseYaml(file: string, text: string): unknown {
   try {
     return parse(text);
   } catch (error) {
-    throw new ContentError([{ file, message: `invalid YAML: ${getErrorMessage(error).trim()}` }]);
+    // The message names the line and column, and then quotes the source over several lines.
+    const [summary] = getErrorMessage(error).split(':\n');
+    throw new ContentError([{ file, message: `invalid YAML: ${summary}` }]);
   }
 }
 

@@ -137,6 +137,8 @@ describe('invalid lessons', () => {
     ['## Safety', LESSON_BODY.replace('## Safety', '## Safty')],
     ['## Steps', LESSON_BODY.replace('## Steps', '')],
     ['step 1', LESSON_BODY.replaceAll('**', '')],
+    ['body', `${LESSON_BODY}\n##If it goes wrong\n\nPause.`],
+    ['body', `Pasted\u0000\n\n${LESSON_BODY}`],
     ['body', `![A hold](hold.jpg)\n\n${LESSON_BODY}`],
   ])('names the file and the part %s of its body', async (field, body) => {
     directory.writeLesson(LESSON, 'trickles', {}, body);
