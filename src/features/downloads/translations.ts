@@ -5,8 +5,8 @@ export const downloadsTranslations = {
   units: { kilobytes: '{{value}} kB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
   storage: {
     used: '{{size}} on this device',
-    count_one: '{{count}} download, ready without a signal',
-    count_other: '{{count}} downloads, ready without a signal',
+    count_one: '{{count}} download saved',
+    count_other: '{{count}} downloads saved',
     emptyTitle: 'No signal at the pool?',
     emptyMessage: 'Whatever you download here opens without a connection.',
     deleteAll: 'Delete all downloads',

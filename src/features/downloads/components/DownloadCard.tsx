@@ -27,7 +27,7 @@ const THUMBNAIL_SIZE = 56;
 const TILES: Record<Exclude<DownloadKind, 'lessonVideo'>, { icon: IconComponent; tone: Tone }> = {
   certificate: { icon: Award, tone: 'warning' },
   workbook: { icon: BookOpen, tone: 'primary' },
-  gameGuide: { icon: Dices, tone: 'accent' },
+  gameGuide: { icon: Dices, tone: 'success' },
 };
 
 export function DownloadCard({ source, description, lesson }: DownloadListItem): ReactElement {
@@ -41,7 +41,7 @@ export function DownloadCard({ source, description, lesson }: DownloadListItem):
   }
 
   return (
-    <Card padding="md" gap="xs" radius="row" style={styles.card}>
+    <Card padding="md" gap="sm" radius="row" style={styles.card}>
       <Pressable onPress={openDownload} style={styles.content}>
         {lesson && <LessonCover lesson={lesson} style={styles.cover} />}
         {source.kind !== 'lessonVideo' && <IconTile {...TILES[source.kind]} size={THUMBNAIL_SIZE} />}

@@ -30,7 +30,6 @@ export function DownloadsScreen(): ReactElement {
         ListHeaderComponent={StorageCard}
         ItemSeparatorComponent={CardGap}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
         windowSize={5}
         contentContainerStyle={styles.list}
       />
