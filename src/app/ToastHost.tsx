@@ -5,8 +5,9 @@ import { sizes, spacing, Toast } from '@/design-system';
 import { dismissToast, useToastStore } from '@/services/toast';
 
 const TOAST_DURATION_MS = 6000;
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.lg;
 
-/** Toasts appear at the top, where the keyboard cannot cover them. */
+/** Toasts appear below the header, where they hide no Back button and the keyboard cannot cover them. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -19,7 +20,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top: insets.top + HEADER_CLEARANCE }]}>
       <Toast message={toast.message} tone={toast.tone} onDismiss={dismissToast} />
     </View>
   );

@@ -52,11 +52,11 @@ export function TabNavigator(): ReactElement {
         tabBar={(props) => <ResponsiveTabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
       >
-        <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
-        <Tabs.Screen name="Route" getComponent={() => RouteScreen} />
-        <Tabs.Screen name="Ask" getComponent={() => AskScreen} />
-        <Tabs.Screen name="Passport" getComponent={() => PassportScreen} />
-        <Tabs.Screen name="Community" getComponent={() => CommunityScreen} />
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Route" component={RouteScreen} />
+        <Tabs.Screen name="Ask" component={AskScreen} />
+        <Tabs.Screen name="Passport" component={PassportScreen} />
+        <Tabs.Screen name="Community" component={CommunityScreen} />
       </Tabs.Navigator>
       {memberFeatures.map(({ Observer }, index) => Observer && <Observer key={index} />)}
     </>

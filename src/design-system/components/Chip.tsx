@@ -12,9 +12,10 @@ interface ChipProps {
   /** Makes the chip a filter. Without it the chip is a button. */
   isSelected?: boolean;
   onPress: () => void;
+  'aria-label'?: string;
 }
 
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, isSelected, ...pressableProps }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   const visibleIcon = isSelected ? Check : icon;
@@ -23,8 +24,8 @@ export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElem
     <Pressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      onPress={onPress}
       style={styles.target}
+      {...pressableProps}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {visibleIcon && <Icon icon={visibleIcon} color={color} size={16} strokeWidth={2.4} />}

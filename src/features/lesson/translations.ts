@@ -24,6 +24,7 @@ export const lessonTranslations = {
     fullscreen: 'Full screen',
     position: 'Video position',
     positionValue: '{{position}} of {{duration}}',
+    seconds: '{{seconds}} s',
     skipBack: 'Back {{seconds}} s',
     speed: 'Speed {{rate}}×',
     speedTitle: 'Playback speed',

@@ -13,7 +13,7 @@ export function ContributionBody({ contribution }: { contribution: Post | PostCo
 
   return (
     <>
-      <Text selectable style={styles.text}>
+      <Text selectable align="auto">
         {contribution.text}
       </Text>
       {photoId && (
@@ -28,6 +28,5 @@ export function ContributionBody({ contribution }: { contribution: Post | PostCo
 }
 
 const styles = StyleSheet.create({
-  text: { textAlign: 'auto' },
   photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -19,12 +19,14 @@ export function PlayerOptions({ controller }: { controller: PlaybackController }
     <>
       <Chip
         icon={RotateCcw}
-        label={t('lesson.player.skipBack', { seconds: SKIP_BACK_SEC })}
+        label={t('lesson.player.seconds', { seconds: SKIP_BACK_SEC })}
+        aria-label={t('lesson.player.skipBack', { seconds: SKIP_BACK_SEC })}
         onPress={() => controller.seekBy(-SKIP_BACK_SEC)}
       />
       <Chip
         icon={Gauge}
-        label={t('lesson.player.speed', { rate: currentRate })}
+        label={t('lesson.player.rate', { rate: currentRate })}
+        aria-label={t('lesson.player.speed', { rate: currentRate })}
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet
