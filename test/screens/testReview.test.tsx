@@ -1,5 +1,6 @@
 import type { AssessTestRequest, AttemptReference, TestSubmission } from '@domain/finalTest';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { BackendError } from '@/services/backend/BackendError';
 import { buildClip, buildSubmission } from '../support/finalTestBuilders';
 import { renderApp, type TestApp } from '../support/renderApp';
@@ -59,6 +60,14 @@ test('counts the submissions beyond the first page', async () => {
   await openQueue(Array.from({ length: 45 }, (_, index) => buildQueueEntry(`Child${index}`, index)));
 
   expect(await screen.findByText('45 to review')).toBeOnTheScreen();
+});
+
+test('loads the next 20 submissions at the end of the list', async () => {
+  await openQueue(Array.from({ length: 45 }, (_, index) => buildQueueEntry(`Child${index}`, index)));
+
+  fireEvent(await screen.findByText('45 to review'), 'endReached');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(40));
 });
 
 test('requires feedback for a retry', async () => {

@@ -14,7 +14,9 @@ export function reserveWorkshopId(): string {
 
 /** Staff see every workshop, so a test's own would crowd the list in later tests. */
 export async function deleteCreatedWorkshops(): Promise<void> {
-  await Promise.all(createdWorkshopIds.splice(0).map((id) => firestore.doc(`workshops/${id}`).delete()));
+  const batch = firestore.batch();
+  createdWorkshopIds.splice(0).forEach((id) => batch.delete(firestore.doc(`workshops/${id}`)));
+  await batch.commit();
 }
 
 export async function createWorkshop(overrides: Partial<Workshop> = {}): Promise<Workshop> {

@@ -1,4 +1,5 @@
 import type { DataCleanup } from '../shared/dataCleanup';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { ticketsCollection } from './documents';
 
 export const workshopsCleanup: DataCleanup = {
@@ -12,7 +13,6 @@ export const workshopsCleanup: DataCleanup = {
   },
 
   async deleteAccountData(userId) {
-    const tickets = await ticketsCollection.where('userId', '==', userId).get();
-    await Promise.all(tickets.docs.map((ticket) => ticket.ref.delete()));
+    await deleteQueryResults(ticketsCollection.where('userId', '==', userId));
   },
 };

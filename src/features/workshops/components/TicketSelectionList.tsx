@@ -97,6 +97,7 @@ export function TicketSelectionList({
       renderItem={({ item }) => (
         <TicketOption ticket={item} isSelected={selectedIds.includes(item.id)} onToggle={toggleTicket} />
       )}
+      windowSize={5}
       contentContainerStyle={listContentStyle}
       ListHeaderComponent={header}
       ListEmptyComponent={

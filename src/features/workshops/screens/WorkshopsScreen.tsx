@@ -43,7 +43,8 @@ export function WorkshopsScreen({ navigation }: ScreenProps<'Workshops'>): React
             data={bookings}
             keyExtractor={({ ticket }) => ticket.id}
             renderItem={({ item }) => renderBooking(item)}
-            initialNumToRender={4}
+            initialNumToRender={3}
+            windowSize={5}
             contentContainerStyle={listContentStyle}
             ListEmptyComponent={
               <EmptyState
