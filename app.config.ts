@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.paddlekin';
 
+const environment = process.env as Record<string, string | undefined>;
+
 // Library manifests add these. WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
 const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
@@ -72,13 +74,13 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
       },
     ],
     [
       '@sentry/react-native/expo',
-      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+      { organization: environment.SENTRY_ORG, project: environment.SENTRY_PROJECT },
     ],
   ],
 };
