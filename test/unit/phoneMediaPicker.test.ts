@@ -1,6 +1,12 @@
-import { createPhoneMediaPicker } from '@/services/media-picker/createPhoneMediaPicker';
+import {
+  createPhoneMediaPicker,
+  IOS_DISMISSAL_DURATION_MS,
+} from '@/services/media-picker/createPhoneMediaPicker';
 import * as imagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import * as compressor from 'react-native-compressor';
+import { Directory, File, Paths } from '../fakes/fakeExpoFileSystem';
+import { createTemporaryFile } from '../support/localResources';
 
 /** Each saved JPEG is named after its source and dimensions. Every source decodes to 3000 by 4000 pixels, or less. */
 jest.mock('expo-image-manipulator', () => ({
@@ -24,6 +30,7 @@ jest.mock('expo-image-manipulator', () => ({
     },
   },
 }));
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-file-system', () => require('../fakes/fakeExpoFileSystem'));
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
@@ -88,6 +95,55 @@ test('a dismissed picker is reported as cancelled', async () => {
   expect(await picker.pick('photo', 'library', ignoreProgress)).toEqual({ status: 'cancelled' });
 });
 
+describe('on iOS', () => {
+  beforeEach(() => {
+    Platform.OS = 'ios';
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    Platform.OS = 'android';
+    jest.useRealTimers();
+  });
+
+  test('the result is delivered only after the picker is dismissed', async () => {
+    system.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    const onResult = jest.fn();
+    void picker.pick('photo', 'library', ignoreProgress).then(onResult);
+
+    await jest.advanceTimersByTimeAsync(IOS_DISMISSAL_DURATION_MS - 1);
+    expect(onResult).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onResult).toHaveBeenCalled();
+  });
+});
+
+describe('the picked original', () => {
+  async function pickFile(file: File): Promise<void> {
+    system.launchImageLibraryAsync.mockResolvedValue(buildResult({ uri: file.uri }));
+    await picker.pick('photo', 'library', ignoreProgress);
+  }
+
+  test('is deleted from the cache', async () => {
+    const original = new File(createTemporaryFile('photo'));
+    Paths.cache = original.parentDirectory;
+
+    await pickFile(original);
+
+    expect(original.exists).toBe(false);
+  });
+
+  test('is kept outside the cache', async () => {
+    const original = new File(createTemporaryFile('photo'));
+    Paths.cache = new Directory('file:///nonexistent/cache');
+
+    await pickFile(original);
+
+    expect(original.exists).toBe(true);
+  });
+});
+
 describe('a photo', () => {
   test('is scaled down to 1600 pixels', async () => {
     system.launchImageLibraryAsync.mockResolvedValue(buildResult({ uri: 'file:///cache/large' }));
@@ -127,6 +183,16 @@ describe('a video', () => {
     jest.mocked(compressor.Video.compress).mockImplementationOnce(async (uri) => uri);
 
     await expect(pickLibraryVideo(5000)).rejects.toThrow('returned its input');
+  });
+
+  test('leaves no full-size frame in the cache', async () => {
+    const frame = new File(createTemporaryFile('frame'));
+    Paths.cache = frame.parentDirectory;
+    (compressor.createVideoThumbnail as jest.Mock).mockResolvedValueOnce({ path: frame.uri });
+
+    await pickLibraryVideo(5000);
+
+    expect(frame.exists).toBe(false);
   });
 
   test('gets a thumbnail of 480 pixels', async () => {

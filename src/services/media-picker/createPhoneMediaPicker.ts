@@ -17,6 +17,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 import { compressPhoto } from './compressPhoto';
 import type { MediaPicker, PickResult } from './mediaPicker';
@@ -24,12 +25,21 @@ import type { MediaPicker, PickResult } from './mediaPicker';
 /** About 15 MB for a clip of the maximum duration. */
 const VIDEO_BITS_PER_SEC = 2_000_000;
 const PROGRESS_STEP_PERCENT = 5;
+/** Outlasts the system's dismissal animation. */
+export const IOS_DISMISSAL_DURATION_MS = 600;
 
 type ProgressListener = (fraction: number) => void;
 
 /** react-native-compressor returns some files as plain paths. */
 function toFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
+}
+
+/** A file in the cache outlasts the account, and the picker's copy of an original still has its location. */
+function deleteCacheFile(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
 }
 
 async function preparePhoto(asset: ImagePickerAsset): Promise<PickResult> {
@@ -57,8 +67,9 @@ async function prepareVideo(asset: ImagePickerAsset, onProgress: ProgressListene
   // When the export fails on iOS, the library returns its input, which still has its location.
   if (Paths.basename(uri) === Paths.basename(asset.uri))
     throw new Error('Video.compress returned its input file');
-  const firstFrame = await createVideoThumbnail(uri);
-  const thumbnailUri = await compressPhoto(toFileUri(firstFrame.path), MAX_THUMBNAIL_DIMENSION_PX);
+  const firstFrameUri = toFileUri((await createVideoThumbnail(uri)).path);
+  const thumbnailUri = await compressPhoto(firstFrameUri, MAX_THUMBNAIL_DIMENSION_PX);
+  deleteCacheFile(firstFrameUri);
   const sizeBytes = new File(uri).size;
   return { status: 'picked', media: { kind: 'video', uri, sizeBytes, durationMs, thumbnailUri } };
 }
@@ -66,7 +77,19 @@ async function prepareVideo(asset: ImagePickerAsset, onProgress: ProgressListene
 async function prepareResult(result: ImagePickerResult, onProgress: ProgressListener): Promise<PickResult> {
   const asset = result.assets?.[0];
   if (!asset) return { status: 'cancelled' };
-  return asset.type === 'video' ? prepareVideo(asset, onProgress) : preparePhoto(asset);
+  try {
+    return await (asset.type === 'video' ? prepareVideo(asset, onProgress) : preparePhoto(asset));
+  } finally {
+    deleteCacheFile(asset.uri);
+  }
+}
+
+/**
+ * iOS delivers the result as the picker's dismissal starts. Until it ends, UIKit ignores a request to present
+ * or dismiss a Modal, which can leave an empty one over the app.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
 }
 
 export function createPhoneMediaPicker(): MediaPicker {
@@ -85,7 +108,8 @@ export function createPhoneMediaPicker(): MediaPicker {
         videoMaxDuration: MAX_VIDEO_DURATION_SEC,
       };
       const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-      return prepareResult(await launchPicker(options), onProgress);
+      const result = await launchPicker(options).finally(waitForPickerDismissal);
+      return prepareResult(result, onProgress);
     },
 
     async recoverPick(onProgress) {
