@@ -1,6 +1,7 @@
 import { DAILY_QUESTION_LIMIT, type AskQuestionRequest, type Question } from '@domain/ask';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { askTranslations } from '@/features/ask/translations';
 import { BackendError } from '@/services/backend/BackendError';
 import { buildQuestion, buildQuota } from '../support/askBuilders';
 import { DAY_MS, USER_ID } from '../support/builders';
@@ -139,6 +140,27 @@ test('an emergency longer than the limit still gets its advice', async () => {
   sendQuestion(`${'We went to the pool. '.repeat(30)}Now I cannot wake him.`);
 
   expect(await screen.findByText('This may be an emergency')).toBeOnTheScreen();
+});
+
+test('an emergency longer than the limit is not sent in truncated form', async () => {
+  const { askQuestion } = await renderAsk();
+
+  sendQuestion(`${'We went to the pool. '.repeat(30)}Now I cannot wake him.`);
+
+  await screen.findByText('This may be an emergency');
+  expect(askQuestion).not.toHaveBeenCalled();
+});
+
+test('emergency advice ends the conversation while an earlier question is pending', async () => {
+  const { server } = await renderAsk();
+  server.functions.askQuestion = () => new Promise(() => {});
+  sendQuestion(QUESTION_TEXT);
+  await screen.findByText(askTranslations.searching);
+
+  sendQuestion('help she is not breathing');
+
+  expect(await screen.findByRole('link', { name: askTranslations.notAnEmergency })).toBeOnTheScreen();
+  expect(screen.queryByText(askTranslations.searching)).toBeNull();
 });
 
 test('an earlier answer is readable after an offline restart', async () => {

@@ -55,9 +55,11 @@ export function useQuestionComposer(childId: string): QuestionComposer {
   function answerEmergency(text: string): void {
     const id = createId();
     showAnswer({ id, childId, text, createdAt: getServerTime(session), ...EMERGENCY_ANSWER });
-    requestAnswer({ questionId: id, childId, text: text.slice(0, MAX_QUESTION_LENGTH) }).catch(
-      () => undefined,
-    );
+    // A question that is still pending would be shown last and scroll the advice out of view.
+    mutation.reset();
+    // The server could answer truncated text differently, and its answer would replace the advice.
+    if (text.length > MAX_QUESTION_LENGTH) return;
+    requestAnswer({ questionId: id, childId, text }).catch(() => undefined);
   }
 
   function sendQuestion(rawText: string): void {
