@@ -84,6 +84,15 @@ describe('saveAdventure', () => {
     expect(await getObjectSize(adventure.photoId)).not.toBeNull();
   });
 
+  test('keeps the replacement when a late edit names the replaced photo', async () => {
+    const adventure = await saveAdventure();
+    const { photoId } = await saveAdventure({ ...adventure, photoId: await putPhoto() });
+
+    await saveAdventure({ ...adventure, note: 'Salty.' });
+
+    expect(await readAdventure(adventure.id)).toEqual({ ...adventure, photoId, note: 'Salty.' });
+  });
+
   test('refuses a photo of another family', async () =>
     expectRefusal(saveAdventure({ photoId: await putPhoto(createPhotoId(randomUUID())) }), 'mediaForbidden'));
 

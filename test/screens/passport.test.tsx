@@ -188,6 +188,33 @@ describe('an existing adventure', () => {
     await waitFor(() => expect(listServerAdventures(app)).toEqual([{ ...SHELL_BAY, note: 'Salty!' }]));
   });
 
+  test('does not upload its photo again when only the note changes', async () => {
+    const app = await openPassport([SHELL_BAY]);
+    await waitFor(() => expect(app.services.fileStorage.files.size).toBe(1));
+    await app.navigate('AdventureForm', { adventureId: SHELL_BAY.id });
+
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Salty!');
+    await pressButton('Save adventure');
+
+    await waitFor(() => expect(listServerAdventures(app)).toMatchObject([{ note: 'Salty!' }]));
+    expect(app.services.mediaStore.objects.size).toBe(0);
+  });
+
+  test('that is edited before its first send still uploads its photo', async () => {
+    const app = await openPassport();
+    await app.setOnline(false);
+    await fillNewAdventure('Westside pool');
+    await pressButton('Save adventure');
+    await pressButton(/Westside pool/);
+    await pressButton('Edit adventure');
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Salty!');
+    await pressButton('Save adventure');
+
+    await app.setOnline(true);
+
+    await waitFor(() => expect(app.services.mediaStore.objects.size).toBe(1));
+  });
+
   test('is deleted after a confirmation', async () => {
     const app = await openPassport([SHELL_BAY]);
     await pressButton(/Shell Bay/);

@@ -1,4 +1,4 @@
-import { deleteLocalMedia, getLocalMediaUri, uploadMedia } from '@/features/media';
+import { deleteLocalMedia, uploadMedia } from '@/features/media';
 import type { OutboxOperation } from '@/services/outbox';
 import type { Session } from '@/services/session';
 import { writeSetting } from '@/services/store';
@@ -13,19 +13,22 @@ interface AdventurePayload {
   supersededPhotoIds: string[];
 }
 
+interface SaveAdventurePayload extends AdventurePayload {
+  /** False for an edit that kept the photo. Uploading it again could undo a replacement on another device. */
+  hasNewPhoto: boolean;
+}
+
 async function removePhotos({ services }: Session, photoIds: string[]): Promise<void> {
   for (const photoId of photoIds) await services.mediaStore.remove(photoId);
 }
 
-export const saveAdventureOperation: OutboxOperation<AdventurePayload> = {
+export const saveAdventureOperation: OutboxOperation<SaveAdventurePayload> = {
   name: 'saveAdventure',
   collection: adventuresCollection,
 
-  async send({ adventure, supersededPhotoIds }, session, reportProgress) {
-    // Without a local copy, the photo was uploaded by another device.
-    if (await getLocalMediaUri(session, adventure.photoId)) {
+  async send({ adventure, supersededPhotoIds, hasNewPhoto }, session, reportProgress) {
+    if (hasNewPhoto)
       await uploadMedia(session, { mediaId: adventure.photoId, kind: 'photo' }, reportProgress);
-    }
     await session.services.backend.callFunction('saveAdventure', adventure);
     await removePhotos(session, supersededPhotoIds);
   },
@@ -64,10 +67,16 @@ export function saveAdventure(session: Session, adventure: Adventure): void {
   const { id, childId, photoId } = adventure;
   const previousPhotoId = store.get(adventuresCollection, id)?.photoId;
   const supersededPhotoIds = listUnsentPhotoIds(session, id).filter((unsentId) => unsentId !== photoId);
+  const hasUnsentPhoto = outbox.find(saveAdventureOperation, id)?.payload.hasNewPhoto ?? false;
+  const hasNewPhoto = hasUnsentPhoto || photoId !== previousPhotoId;
 
   store.runTransaction(() => {
     store.put(adventuresCollection, adventure);
-    outbox.enqueue(saveAdventureOperation, { documentId: id, childId }, { adventure, supersededPhotoIds });
+    outbox.enqueue(
+      saveAdventureOperation,
+      { documentId: id, childId },
+      { adventure, supersededPhotoIds, hasNewPhoto },
+    );
   });
   if (previousPhotoId && previousPhotoId !== photoId) void deleteLocalMedia(session, previousPhotoId);
 }
