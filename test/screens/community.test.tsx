@@ -1,6 +1,7 @@
 import type { CreateCommentRequest, CreatePostRequest, Post, PostComment } from '@domain/community';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { BackendError } from '@/services/backend/BackendError';
 import { USER_ID } from '../support/builders';
 import { buildComment, buildPost, getContributionPath } from '../support/communityBuilders';
 import { renderApp, type TestApp } from '../support/renderApp';
@@ -14,8 +15,11 @@ async function renderFeed(contributions: (Post | PostComment)[] = [POST]): Promi
   const store = (contribution: Post | PostComment) =>
     server.set(getContributionPath(contribution), contribution);
   contributions.forEach(store);
-  server.functions.createPost = ({ postId, text, photoId }: CreatePostRequest) =>
-    store(buildPost({ id: postId, userId: USER_ID, text, photoId: photoId ?? null }));
+  server.functions.createPost = ({ postId, text, photoId }: CreatePostRequest) => {
+    const path = `posts/${postId}`;
+    if (!server.get(path)) store(buildPost({ id: postId, userId: USER_ID, text, photoId: photoId ?? null }));
+    return server.get(path);
+  };
   server.functions.createComment = ({ commentId, text }: CreateCommentRequest) =>
     store(buildComment(POST, { id: commentId, text }));
   server.functions.deleteContribution = ({ postId }: { postId: string }) => server.delete(`posts/${postId}`);
@@ -73,6 +77,30 @@ describe('the composer', () => {
     expect(services.mediaStore.objects.size).toBe(1);
   });
 
+  test('keeps text and photo that changed after a send whose response was lost', async () => {
+    const { server } = await renderFeed([]);
+    const { createPost } = server.functions;
+    server.functions.createPost = jest.fn(createPost).mockImplementationOnce((...parameters) => {
+      createPost(...parameters);
+      throw new BackendError('deadline-exceeded', 'No response');
+    });
+    await writePost('First bubbles!');
+    await pressButtons('Add a photo', 'Choose a photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    await pressButtons('Share post');
+    await screen.findByText(/We can’t reach Paddlekin/);
+    fireEvent.changeText(screen.getByLabelText('Your post'), 'First dive!');
+
+    await pressButtons('Share post');
+    await screen.findByText(/^Your earlier version is already in the feed/);
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Share post' })).not.toBeBusy());
+    await pressButtons('Share post');
+
+    await screen.findByText('Your post is in the feed.');
+    const post = server.query<Post>({ path: 'posts' }).find(({ text }) => text === 'First dive!');
+    expect(post?.photoId).toContain(`/posts/${post?.id}/`);
+  });
+
   test('asks for text before sharing', async () => {
     await renderFeed();
     await writePost('  ');
@@ -121,6 +149,33 @@ describe('a post', () => {
     await pressButtons(/^Options for/, 'Delete post', 'Delete');
 
     expect(await screen.findByText('Calm waters here')).toBeOnTheScreen();
+  });
+
+  test('leaves the feed when a report reveals that it was deleted', async () => {
+    const { server } = await renderFeed();
+    server.functions.reportContribution = () => {
+      server.delete(getContributionPath(POST));
+      throw new BackendError('not-found', 'The post does not exist', 'contributionUnavailable');
+    };
+
+    await pressButtons(/^Options for/, 'Report post', 'Unsafe advice');
+
+    expect(await screen.findByText('Calm waters here')).toBeOnTheScreen();
+  });
+
+  test('closes no other screen when its deletion finishes after the member has left', async () => {
+    const app = await renderFeed([]);
+    app.server.set(getContributionPath(POST), { ...POST, userId: USER_ID });
+    let finishDeletion = () => {};
+    app.server.functions.deleteContribution = () =>
+      new Promise<void>((resolve) => (finishDeletion = resolve));
+    await app.navigate('Post', { postId: POST.id });
+    await pressButtons(/^Options for/, 'Delete post', 'Delete', 'Cancel', 'Back');
+    await app.navigate('NewPost');
+
+    await act(async () => finishDeletion());
+
+    expect(app.getRouteName()).toBe('NewPost');
   });
 
   test('is reported with the chosen reason', async () => {

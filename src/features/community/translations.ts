@@ -43,6 +43,7 @@ export const communityTranslations = {
     uploading: 'Sending the photo',
     submit: 'Share post',
     shared: 'Your post is in the feed.',
+    earlierVersionShared: 'Your earlier version is already in the feed. Share again to add this one too.',
   },
   menu: {
     open: { post: 'Options for the post by {{name}}', comment: 'Options for the comment by {{name}}' },

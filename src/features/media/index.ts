@@ -6,4 +6,4 @@ export { VideoClipPlayer } from './components/VideoClipPlayer';
 export { useIsCameraDenied } from './hooks/useIsCameraDenied';
 export { useMediaPicker } from './hooks/useMediaPicker';
 export { useMediaUri } from './hooks/useMediaUri';
-export { deleteLocalMedia, getLocalMediaUri, uploadMedia, type LocalMedia } from './localMedia';
+export { deleteLocalMedia, moveLocalPhoto, uploadMedia, type LocalMedia } from './localMedia';

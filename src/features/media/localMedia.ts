@@ -39,6 +39,19 @@ export async function storePickedMedia(
   return { mediaId, kind: 'video', durationSec: Math.round(media.durationMs / 1000) };
 }
 
+/** Gives a stored photo a media id under `target`. Returns null when the photo is not on this device. */
+export async function moveLocalPhoto(
+  session: Session,
+  photo: LocalMedia,
+  target: UploadTarget,
+): Promise<LocalMedia | null> {
+  const uri = await getLocalMediaUri(session, photo.mediaId);
+  if (!uri) return null;
+  const mediaId = buildUploadMediaId(target, createId(), 'photo');
+  await session.services.fileStorage.importFile(uri, getLocalMediaPath(session, mediaId));
+  return { ...photo, mediaId };
+}
+
 async function uploadFile(
   session: Session,
   mediaId: string,

@@ -36,12 +36,17 @@ export function PostThread({ post, listRef }: PostThreadProps): ReactElement {
   const refreshPost = useRefreshPost();
   const refreshControl = usePullToRefresh(() => refreshPost(post.id));
 
+  /** A slow deletion can finish after the member has left. */
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   const header = (
     <Stack gap="xl">
       <Card gap="sm">
         <AuthorRow
           contribution={post}
-          trailing={<ContributionMenu contribution={post} onRemoved={() => navigation.goBack()} />}
+          trailing={<ContributionMenu contribution={post} onRemoved={leaveScreen} />}
         />
         <ContributionBody contribution={post} />
       </Card>

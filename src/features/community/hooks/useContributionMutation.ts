@@ -1,6 +1,7 @@
 import type { ContributionKey } from '@domain/community';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { getRefusalReason } from '@/services/backend/BackendError';
 import { useServices } from '@/services/services';
 import { showErrorToast } from '@/services/toast';
 import { useRefreshPost } from './useCommunityQueries';
@@ -22,6 +23,9 @@ export function useContributionMutation<Request extends ContributionKey>(
       onSuccess?.(request);
       await refreshPost(request.postId);
     },
-    onError: (error) => showErrorToast(error, { contributionUnavailable: t('community.unavailable') }),
+    onError: (error, request) => {
+      showErrorToast(error, { contributionUnavailable: t('community.unavailable') });
+      if (getRefusalReason(error) === 'contributionUnavailable') void refreshPost(request.postId);
+    },
   });
 }

@@ -1,8 +1,8 @@
-import { MAX_POST_LENGTH, postTextSchema, type CreatePostRequest } from '@domain/community';
+import { MAX_POST_LENGTH, postTextSchema, type CreatePostRequest, type Post } from '@domain/community';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteLocalMedia, uploadMedia, type LocalMedia } from '@/features/media';
+import { deleteLocalMedia, moveLocalPhoto, uploadMedia, type LocalMedia } from '@/features/media';
 import { createId } from '@/services/ids';
 import { useSession } from '@/services/session';
 import { useDraft } from '@/services/store';
@@ -27,6 +27,11 @@ interface PostComposer {
   submit: () => void;
 }
 
+/** False when `post` is an earlier version of `draft`, stored by a request whose response was lost. */
+function isPostOfDraft(post: Post, draft: PostDraft): boolean {
+  return post.text === draft.text.trim() && post.photoId === (draft.photo?.mediaId ?? null);
+}
+
 export function usePostComposer(): PostComposer {
   const { t } = useTranslation();
   const session = useSession();
@@ -36,18 +41,29 @@ export function usePostComposer(): PostComposer {
   const [validationError, setValidationError] = useState<string>();
   const [uploadFraction, setUploadFraction] = useState(0);
 
-  async function sendPost({ postId, text, photo }: PostDraft): Promise<void> {
+  async function sendPost({ postId, text, photo }: PostDraft): Promise<Post> {
     if (photo) await uploadMedia(session, photo, setUploadFraction);
     const request: CreatePostRequest = { postId, text, photoId: photo?.mediaId };
-    await session.services.backend.callFunction('createPost', request);
+    const post = await session.services.backend.callFunction<Post>('createPost', request);
     await refreshPost(postId);
+    return post;
+  }
+
+  async function renewPostId({ text, photo }: PostDraft): Promise<void> {
+    const postId = createId();
+    const target = { purpose: 'post', userId: session.userId, postId } as const;
+    saveDraft({ postId, text, photo: photo && (await moveLocalPhoto(session, photo, target)) });
   }
 
   const mutation = useMutation({
     mutationFn: sendPost,
-    onSuccess: (_result, { photo }) => {
+    onSuccess: async (post, sentDraft) => {
+      if (!isPostOfDraft(post, sentDraft)) {
+        await renewPostId(sentDraft);
+        return showToast(t('community.composer.earlierVersionShared'));
+      }
       clearDraft();
-      if (photo) void deleteLocalMedia(session, photo.mediaId);
+      if (sentDraft.photo) void deleteLocalMedia(session, sentDraft.photo.mediaId);
       showToast(t('community.composer.shared'), 'success');
     },
     onError: (error) => showErrorToast(error, { mediaMissing: t('community.composer.photoMissing') }),
@@ -75,6 +91,7 @@ export function usePostComposer(): PostComposer {
     else setValidationError(t('community.composer.textTooLong', { limit: MAX_POST_LENGTH }));
   }
 
-  const { isPending: isSending, isSuccess: isShared } = mutation;
+  const isSending = mutation.isPending;
+  const isShared = mutation.isSuccess && isPostOfDraft(mutation.data, mutation.variables);
   return { draft, validationError, isSending, isShared, uploadFraction, changeText, changePhoto, submit };
 }
