@@ -1,8 +1,8 @@
 import { getContributionKey, type Post, type PostComment } from '@domain/community';
 import type { Query } from 'firebase-admin/firestore';
 import type { DataCleanup } from '../shared/dataCleanup';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { firestore, readDocument } from '../shared/firestore';
-import { deleteMatchingDocuments } from './documents';
 import { removeContribution } from './removeContribution';
 
 /** Sequential, because the comments of one post would contend for its `commentCount`. */
@@ -16,7 +16,7 @@ export const communityCleanup: DataCleanup = {
   async deleteAccountData(userId) {
     await removeContributions(firestore.collection('posts').where('userId', '==', userId));
     await removeContributions(firestore.collectionGroup('comments').where('userId', '==', userId));
-    await deleteMatchingDocuments(firestore.collection('reports').where('reporterId', '==', userId));
-    await deleteMatchingDocuments(firestore.collectionGroup('blockedMembers').where('id', '==', userId));
+    await deleteQueryResults(firestore.collection('reports').where('reporterId', '==', userId));
+    await deleteQueryResults(firestore.collectionGroup('blockedMembers').where('id', '==', userId));
   },
 };

@@ -1,5 +1,5 @@
 import { UNREPORTED, type Contribution, type ContributionKey } from '@domain/community';
-import { FieldValue, type DocumentReference, type Query, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
 import { createRefusal, type Caller } from '../shared/defineCallable';
 import { firestore, readDocument } from '../shared/firestore';
@@ -40,11 +40,6 @@ export async function findContribution<Item extends Contribution>(
 
 export function changeCommentCount(transaction: Transaction, postId: string, difference: 1 | -1): void {
   transaction.update(getPostRef(postId), { commentCount: FieldValue.increment(difference) });
-}
-
-export async function deleteMatchingDocuments(query: Query): Promise<void> {
-  const { docs } = await query.select().get();
-  await Promise.all(docs.map((snapshot) => snapshot.ref.delete()));
 }
 
 export function createUnavailableRefusal(key: ContributionKey): HttpsError {

@@ -1,14 +1,9 @@
 import type { ContributionKey } from '@domain/community';
 import { getMediaPrefix } from '@domain/media';
 import { deleteObjectsByPrefix } from '../media/objectStorage';
+import { deleteQueryResults } from '../shared/deleteQueryResults';
 import { firestore } from '../shared/firestore';
-import {
-  changeCommentCount,
-  deleteMatchingDocuments,
-  findContribution,
-  getContributionRef,
-  getPostRef,
-} from './documents';
+import { changeCommentCount, findContribution, getContributionRef, getPostRef } from './documents';
 
 /** The post is hidden first, so that it takes no new comment, and deleted last, so that a retry finds it. */
 async function removePost(postId: string): Promise<void> {
@@ -22,14 +17,14 @@ async function removePost(postId: string): Promise<void> {
 
   await Promise.all([
     deleteObjectsByPrefix(getMediaPrefix({ purpose: 'post', userId: post.userId, postId })),
-    deleteMatchingDocuments(firestore.collection('reports').where('postId', '==', postId)),
+    deleteQueryResults(firestore.collection('reports').where('postId', '==', postId)),
     firestore.recursiveDelete(postRef.collection('comments')),
   ]);
   await postRef.delete();
 }
 
 async function removeComment(postId: string, commentId: string): Promise<void> {
-  await deleteMatchingDocuments(
+  await deleteQueryResults(
     firestore.collection('reports').where('postId', '==', postId).where('commentId', '==', commentId),
   );
   await firestore.runTransaction(async (transaction) => {
