@@ -91,7 +91,7 @@ describe('child form', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /^Milou ?Bath/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Milou' })).toBeOnTheScreen();
   });
 
   test('asks before discarding changes', async () => {

@@ -2,6 +2,7 @@ import { expect, type BrowserContext, type Page, type Route } from '@playwright/
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PORTS } from '../../dev/settings';
 import type { Account } from './admin';
+import { trackFirestoreListeners } from './trackFirestoreListeners';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 const BACKEND_PORTS: number[] = [PORTS.auth, PORTS.firestore, PORTS.functions, PORTS.devServer];
@@ -18,13 +19,19 @@ function isAppUrl(url: URL): boolean {
 
 /** One browser context, with the separate storage and network that a phone has. */
 export class Device {
+  private readonly removeFirestoreListeners: () => Promise<void>;
+
   constructor(
     readonly context: BrowserContext,
     readonly page: Page,
-  ) {}
+  ) {
+    this.removeFirestoreListeners = trackFirestoreListeners(context);
+  }
 
   /** Starts the app again with its stored data, as after a force-close. Also works offline. */
   async relaunch(): Promise<void> {
+    await this.page.goto('about:blank');
+    await this.removeFirestoreListeners();
     await this.page.goto('/');
   }
 
@@ -67,8 +74,10 @@ export class Device {
   }
 
   async close(): Promise<void> {
+    if (this.page.isClosed()) return;
     await this.context.unrouteAll({ behavior: 'ignoreErrors' });
     await this.context.close();
+    await this.removeFirestoreListeners();
   }
 
   private async routeBackend(handleRoute: (route: Route) => Promise<void>): Promise<void> {

@@ -3,15 +3,15 @@ import { firestore } from './admin';
 import { pickFile } from './pickFile';
 
 export async function writeDocuments(documents: [string, object][]): Promise<void> {
-  const writer = firestore.bulkWriter({ throttling: false });
-  const writes = documents.map(([path, data]) => writer.set(firestore.doc(path), data));
-  await Promise.all([...writes, writer.close()]);
+  const batch = firestore.batch();
+  documents.forEach(([path, data]) => batch.set(firestore.doc(path), data));
+  await batch.commit();
 }
 
 export async function deleteDocuments(documents: [string, object][]): Promise<void> {
-  const writer = firestore.bulkWriter({ throttling: false });
-  const writes = documents.map(([path]) => writer.delete(firestore.doc(path)));
-  await Promise.all([...writes, writer.close()]);
+  const batch = firestore.batch();
+  documents.forEach(([path]) => batch.delete(firestore.doc(path)));
+  await batch.commit();
 }
 
 /** Starts on Home. */

@@ -2,4 +2,3 @@ export { CoachingInboxPane } from './components/CoachingInboxPane';
 export { CoachingRow } from './components/CoachingRow';
 export { CoachingShortcut } from './components/CoachingShortcut';
 export { useUnreadReplyCount } from './hooks/useCoachingAlerts';
-export { useWaitingThreadCount } from './hooks/useInbox';
