@@ -7,7 +7,6 @@ export const commonTranslations = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   remove: 'Remove',
   retry: 'Retry',

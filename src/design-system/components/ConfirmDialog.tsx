@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createThemedStyles, radii, spacing } from '../tokens';
 import { Button } from './Button';
+import { ScrimModal } from './ScrimModal';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -37,45 +37,36 @@ export function ConfirmDialog({
   if (!isVisible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-          <View style={styles.dialog}>
-            <Stack gap="sm">
-              <Text role="heading" variant="heading" align="center">
-                {title}
+    <ScrimModal label={title} onRequestClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <View style={styles.dialog}>
+          <Stack gap="sm">
+            <Text role="heading" variant="heading" align="center">
+              {title}
+            </Text>
+            {message ? (
+              <Text color="textSecondary" align="center">
+                {message}
               </Text>
-              {message ? (
-                <Text color="textSecondary" align="center">
-                  {message}
-                </Text>
-              ) : null}
-            </Stack>
-            {children}
-            <Stack gap="xs">
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-              <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onCancel} />
-            </Stack>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+            ) : null}
+          </Stack>
+          {children}
+          <Stack gap="xs">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onCancel} />
+          </Stack>
+        </View>
+      </ScrollView>
+    </ScrimModal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   scrollContent: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -20,12 +20,12 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const segmentOffsets = useRef(new Map<Value, number>());
+  const [segmentOffsets, setSegmentOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = segmentOffsets[value] ?? 0;
 
   useEffect(() => {
-    const offset = segmentOffsets.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(offset - SELECTED_SEGMENT_INSET, 0) });
-  }, [value]);
+    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_SEGMENT_INSET, 0) });
+  }, [selectedOffset]);
 
   return (
     <View style={styles.track}>
@@ -44,7 +44,9 @@ export function SegmentedControl<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              onLayout={(event) => segmentOffsets.current.set(option.value, event.nativeEvent.layout.x)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setSegmentOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
               style={styles.segment}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { createThemedStyles, motion, radii, sizes, spacing } from '../tokens';
 import { IconButton } from './IconButton';
+import { ScrimModal } from './ScrimModal';
 
 const SLIDE_DISTANCE = 240;
 
@@ -35,36 +35,28 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isVisible'>):
   }, [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.sheet, { marginTop: insets.top + spacing.xxl }, slideStyle]}>
-          <Row gap="md" style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <ScrimModal label={title} onRequestClose={onClose} style={styles.container}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.sheet, { marginTop: insets.top + spacing.xxl }, slideStyle]}>
+        <Row gap="md" style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </ScrimModal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  container: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     ...elevation.card,
     flexShrink: 1,
