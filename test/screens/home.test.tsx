@@ -1,4 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { BeadChain } from '@/features/beads';
 import { hasSeenSafetySetting } from '@/features/safety/useHasSeenSafety';
 import { navigationRef } from '@/navigation/StackNavigator';
 import { writeSetting } from '@/services/store';
@@ -97,4 +100,25 @@ test('opens More from the avatar', async () => {
   fireEvent.press(screen.getByLabelText('More'));
 
   expect(app.getRouteName()).toBe('More');
+});
+
+describe('on a phone with side insets', () => {
+  let replacedInsets: jest.ReplaceProperty<unknown>;
+
+  beforeEach(() => {
+    replacedInsets = jest.replaceProperty(initialWindowMetrics!, 'insets', {
+      top: 0,
+      bottom: 0,
+      left: 40,
+      right: 40,
+    });
+  });
+
+  afterEach(() => replacedInsets.restore());
+
+  test('keeps the chain inside the safe area', async () => {
+    await renderHome({});
+
+    expect(screen.UNSAFE_getByType(BeadChain).props.width).toBe(Dimensions.get('window').width - 80);
+  });
 });

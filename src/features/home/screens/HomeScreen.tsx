@@ -14,14 +14,20 @@ export function HomeScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const child = useSelectedChild();
   const progress = useProgress(child.id);
+  const safeWidth = width - insets.left - insets.right;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: isTablet ? 0 : insets.left, paddingRight: insets.right },
+      ]}
+    >
       <ScrollView contentContainerStyle={[styles.content, isTablet && { paddingBottom: insets.bottom }]}>
         {isTablet ? (
-          <TabletHome child={child} progress={progress} width={width - sizes.navigationRail - insets.left} />
+          <TabletHome child={child} progress={progress} width={safeWidth - sizes.navigationRail} />
         ) : (
-          <PhoneHome child={child} progress={progress} width={width} />
+          <PhoneHome child={child} progress={progress} width={safeWidth} />
         )}
       </ScrollView>
     </View>
