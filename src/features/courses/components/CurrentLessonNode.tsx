@@ -3,20 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Card,
-  createThemedStyles,
-  Icon,
-  Pressable,
-  ProgressBar,
-  radii,
-  Row,
-  spacing,
-  Text,
-} from '@/design-system';
-import { useAppNavigation } from '@/features/routes';
+import { Card, createThemedStyles, Icon, ProgressBar, radii, Row, spacing, Text } from '@/design-system';
 import type { LessonItem } from '../routeItems';
-import { COLUMN_CENTERS, PathSegment } from './PathSegment';
+import { LessonRow } from './LessonRow';
+import { COLUMN_CENTERS } from './PathSegment';
 
 const ROW_HEIGHT = 94;
 const HALO_SIZE = 2 * COLUMN_CENTERS.left;
@@ -30,51 +20,43 @@ export function CurrentLessonNode({ item, positionSec }: CurrentLessonNodeProps)
   const { lesson } = item;
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const time = t('courses.position', {
     position: formatDuration(positionSec),
     duration: formatDuration(lesson.durationSec),
   });
 
   return (
-    <View>
-      <PathSegment item={item} height={ROW_HEIGHT} />
-      <Pressable
-        aria-label={`${lesson.title}, ${t('courses.youAreHere')}, ${time}`}
-        onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id, autoplay: true })}
-        style={styles.row}
-      >
-        <View style={styles.marker}>
-          <View style={styles.halo} />
-          <View style={styles.playButton}>
-            <Icon icon={Play} color="onAccent" isFilled />
-          </View>
+    <LessonRow
+      autoplay
+      item={item}
+      details={`${t('courses.youAreHere')}, ${time}`}
+      minHeight={ROW_HEIGHT}
+      style={styles.row}
+    >
+      <View style={styles.marker}>
+        <View style={styles.halo} />
+        <View style={styles.playButton}>
+          <Icon icon={Play} color="onAccent" isFilled />
         </View>
-        <Card padding="md" radius="row" style={styles.card}>
-          <Text variant="overline" color="primary">
-            {t('courses.youAreHere')}
+      </View>
+      <Card padding="md" radius="row" style={styles.card}>
+        <Text variant="overline" color="primary">
+          {t('courses.youAreHere')}
+        </Text>
+        <Text variant="subheading">{lesson.title}</Text>
+        <Row wrap style={styles.progress}>
+          <ProgressBar progress={positionSec / lesson.durationSec} style={styles.progressBar} />
+          <Text variant="small" color="textSecondary">
+            {time}
           </Text>
-          <Text variant="subheading">{lesson.title}</Text>
-          <Row wrap style={styles.progress}>
-            <ProgressBar progress={positionSec / lesson.durationSec} style={styles.progressBar} />
-            <Text variant="small" color="textSecondary">
-              {time}
-            </Text>
-          </Row>
-        </Card>
-      </Pressable>
-    </View>
+        </Row>
+      </Card>
+    </LessonRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: 6,
-  },
+  row: { paddingVertical: 6 },
   marker: { width: HALO_SIZE, height: HALO_SIZE, alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',

@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, Icon, Pressable, radii, spacing, Stack, Text } from '@/design-system';
-import { useAppNavigation } from '@/features/routes';
+import { createThemedStyles, Icon, radii, Stack, Text } from '@/design-system';
 import type { LessonItem, LessonStatus } from '../routeItems';
-import { COLUMN_CENTERS, PathSegment } from './PathSegment';
+import { LessonRow } from './LessonRow';
+import { COLUMN_CENTERS } from './PathSegment';
 
 const ROW_HEIGHT = 68;
 const MARKER_SIZE = 50;
@@ -21,45 +21,36 @@ export function LessonNode({ item, status }: LessonNodeProps): ReactElement {
   const { lesson, lessonNumber, column } = item;
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const details = t(`courses.statuses.${status}`, { duration: formatDuration(lesson.durationSec) });
 
   return (
-    <View>
-      <PathSegment item={item} height={ROW_HEIGHT} />
-      <Pressable
-        aria-label={`${lesson.title}, ${details}`}
-        onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
-        style={[styles.row, { paddingLeft: COLUMN_CENTERS[column] - MARKER_SIZE / 2 }]}
-      >
-        <View style={[styles.marker, styles[status]]}>
-          {status === 'done' && <Icon icon={Check} color="onPrimary" strokeWidth={3} />}
-          {status === 'locked' && <Icon icon={Lock} color="textSecondary" size={18} strokeWidth={2.4} />}
-          {(status === 'open' || status === 'upNext') && (
-            <Text variant="buttonSmall" color="primary" maxFontSizeMultiplier={1.5}>
-              {lessonNumber}
-            </Text>
-          )}
-        </View>
-        <Stack flex={1}>
-          <Text variant="subheading">{lesson.title}</Text>
-          <Text variant="small" color="textSecondary">
-            {details}
+    <LessonRow
+      item={item}
+      details={details}
+      minHeight={ROW_HEIGHT}
+      style={[styles.row, { paddingLeft: COLUMN_CENTERS[column] - MARKER_SIZE / 2 }]}
+    >
+      <View style={[styles.marker, styles[status]]}>
+        {status === 'done' && <Icon icon={Check} color="onPrimary" strokeWidth={3} />}
+        {status === 'locked' && <Icon icon={Lock} color="textSecondary" size={18} strokeWidth={2.4} />}
+        {(status === 'open' || status === 'upNext') && (
+          <Text variant="buttonSmall" color="primary" maxFontSizeMultiplier={1.5}>
+            {lessonNumber}
           </Text>
-        </Stack>
-      </Pressable>
-    </View>
+        )}
+      </View>
+      <Stack flex={1}>
+        <Text variant="subheading">{lesson.title}</Text>
+        <Text variant="small" color="textSecondary">
+          {details}
+        </Text>
+      </Stack>
+    </LessonRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: 2,
-  },
+  row: { paddingVertical: 2 },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
