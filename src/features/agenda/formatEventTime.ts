@@ -1,4 +1,5 @@
 import type { AgendaEvent } from '@domain/agenda';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
@@ -18,15 +19,19 @@ export function formatShortDay(time: number): string {
   return format(time, 'd MMM');
 }
 
-export function isSingleDayEvent({ startsAt, endsAt }: AgendaEvent): boolean {
-  // An event that ends at midnight does not reach into the next day.
-  return isSameDay(startsAt, endsAt - 1);
+/** `endsAt` is exclusive: an event that ends at midnight does not reach into the next day. */
+function getLastInstant({ endsAt }: AgendaEvent): number {
+  return endsAt - 1;
 }
 
-/** Returns the times of an event within one day, and the dates of a longer one. */
+export function isSingleDayEvent(event: AgendaEvent): boolean {
+  return isSameDay(event.startsAt, getLastInstant(event));
+}
+
+/** Returns the times of an event that lasts less than a day, even across midnight, and the dates of a longer one. */
 export function formatEventSpan(event: AgendaEvent): string {
   const { startsAt, endsAt } = event;
-  return isSingleDayEvent(event)
+  return isSingleDayEvent(event) || differenceInDays(endsAt, startsAt) === 0
     ? `${formatTime(startsAt)}–${formatTime(endsAt)}`
-    : `${formatShortDay(startsAt)} – ${formatShortDay(endsAt)}`;
+    : `${formatShortDay(startsAt)} – ${formatShortDay(getLastInstant(event))}`;
 }

@@ -10,7 +10,7 @@ import { useReminder } from '../hooks/useReminder';
 
 export function ReminderCard({ event, now }: { event: AgendaEvent; now: number }): ReactElement | null {
   const { t } = useTranslation();
-  const { isSet, toggle, dialog } = useReminder(event);
+  const { isSet, toggleReminder, dialog } = useReminder(event);
 
   if (hasEventStarted(event, now)) return null;
   if (!canScheduleReminder(event, now)) {
@@ -31,7 +31,7 @@ export function ReminderCard({ event, now }: { event: AgendaEvent; now: number }
         variant="tonal"
         size="medium"
         label={t(isSet ? 'agenda.reminder.remove' : 'agenda.reminder.add')}
-        onPress={toggle}
+        onPress={toggleReminder}
       />
       {dialog}
     </Card>

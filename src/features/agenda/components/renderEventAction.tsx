@@ -10,7 +10,7 @@ import { useReminder } from '../hooks/useReminder';
 
 function ReminderButton({ event }: { event: AgendaEvent }): ReactElement {
   const { t } = useTranslation();
-  const { isSet, toggle, dialog } = useReminder(event);
+  const { isSet, toggleReminder, dialog } = useReminder(event);
 
   return (
     <>
@@ -18,7 +18,7 @@ function ReminderButton({ event }: { event: AgendaEvent }): ReactElement {
         icon={isSet ? BellRing : Bell}
         variant={isSet ? 'primary' : 'tonal'}
         label={t(isSet ? 'agenda.reminder.removeFor' : 'agenda.reminder.addFor', { title: event.title })}
-        onPress={toggle}
+        onPress={toggleReminder}
       />
       {dialog}
     </>

@@ -18,8 +18,8 @@ interface EventFormState {
   hasUnsavedChanges: boolean;
   isSaving: boolean;
   isDeleting: boolean;
-  submit: () => Promise<void>;
-  remove: () => void;
+  submitEvent: () => Promise<void>;
+  removeEvent: () => void;
 }
 
 function createDefaultDetails(): EventDetails {
@@ -72,7 +72,7 @@ export function useEventForm(event: AgendaEvent | null): EventFormState {
     hasUnsavedChanges: form.formState.isDirty && !isFinished,
     isSaving: saveMutation.isPending,
     isDeleting: deleteMutation.isPending,
-    submit: form.handleSubmit((details) => saveMutation.mutate(details)),
-    remove: deleteMutation.mutate,
+    submitEvent: form.handleSubmit((details) => saveMutation.mutate(details)),
+    removeEvent: deleteMutation.mutate,
   };
 }

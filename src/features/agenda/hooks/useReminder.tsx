@@ -13,7 +13,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ReminderControl {
   isSet: boolean;
-  toggle: () => Promise<void>;
+  toggleReminder: () => Promise<void>;
   /** Explains a denied permission. The caller renders it. */
   dialog: ReactElement;
 }
@@ -25,7 +25,7 @@ export function useReminder(event: AgendaEvent): ReminderControl {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const lastAddTime = useRef(0);
 
-  async function add(): Promise<void> {
+  async function enableReminder(): Promise<void> {
     lastAddTime.current = Date.now();
     const outcome = await addReminder(session, event);
     if (outcome === 'denied') setIsDialogVisible(true);
@@ -34,15 +34,15 @@ export function useReminder(event: AgendaEvent): ReminderControl {
       showToast(t('agenda.reminder.setFor', { time: formatDayAndTime(getReminderTime(event)) }), 'success');
   }
 
-  async function remove(): Promise<void> {
+  async function disableReminder(): Promise<void> {
     if (Date.now() - lastAddTime.current < DOUBLE_TAP_INTERVAL_MS) return;
     await removeReminder(session, event.id);
     showToast(t('agenda.reminder.removed'));
   }
 
-  async function toggle(): Promise<void> {
+  async function toggleReminder(): Promise<void> {
     try {
-      await (isSet ? remove() : add());
+      await (isSet ? disableReminder() : enableReminder());
     } catch (error) {
       session.services.crashReporter.reportError(error);
       showToast(t('agenda.reminder.failed'), 'error');
@@ -64,5 +64,5 @@ export function useReminder(event: AgendaEvent): ReminderControl {
       onCancel={() => setIsDialogVisible(false)}
     />
   );
-  return { isSet, toggle, dialog };
+  return { isSet, toggleReminder, dialog };
 }

@@ -25,14 +25,14 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
   const [event] = useState(() =>
     route.params.eventId ? store.get(eventsCollection, route.params.eventId) : null,
   );
-  const { form, hasUnsavedChanges, isSaving, isDeleting, submit, remove } = useEventForm(event);
+  const { form, hasUnsavedChanges, isSaving, isDeleting, submitEvent, removeEvent } = useEventForm(event);
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const fieldProps = { control: form.control, errorMessage: translateFormError };
 
   function confirmDeletion(): void {
     setIsDeleteDialogVisible(false);
-    remove();
+    removeEvent();
   }
 
   return (
@@ -43,7 +43,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
           label={t(event ? 'agenda.editor.saveChanges' : 'agenda.editor.publish')}
           isLoading={isSaving}
           isDisabled={isDeleting}
-          onPress={submit}
+          onPress={submitEvent}
         />
       }
     >
