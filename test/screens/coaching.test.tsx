@@ -180,6 +180,19 @@ describe('the draft', () => {
     expect(screen.getByText('Photo ready to send')).toBeOnTheScreen();
   });
 
+  test('asks before leaving while its video is being compressed', async () => {
+    const app = await openThread();
+    app.services.mediaPicker.pick = (_kind, _source, onProgress) => new Promise(() => onProgress(0));
+    await pressButton('Add a photo or video');
+    await pressButton('Choose a video');
+    await screen.findByRole('button', { name: 'Add a photo or video', disabled: true });
+    await pressButton('Close');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   test('gains a question from Ask without losing its text', async () => {
     const app = await openThread();
     await typeMessage('First');
@@ -240,6 +253,16 @@ describe('reading', () => {
     await pressButton('Load earlier messages');
 
     await waitFor(() => expect(getListedMessages()).toHaveLength(60));
+  });
+
+  test('explains a failure to load earlier messages', async () => {
+    const app = await openThread(Array.from({ length: 31 }, () => ({})));
+    await screen.findByText('Message 31.');
+    await app.setOnline(false);
+
+    await pressButton('Load earlier messages');
+
+    expect(await screen.findByText(/We couldn’t load them/)).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import type { SubmitTestRequest, TestSubmission } from '@domain/finalTest';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackendError } from '@/services/backend/BackendError';
-import { CHILD_ID, USER_ID } from '../support/builders';
+import { buildChild, CHILD_ID, USER_ID } from '../support/builders';
 import { buildClip, buildSubmission } from '../support/finalTestBuilders';
 import { renderApp, type TestApp } from '../support/renderApp';
 
@@ -14,8 +14,12 @@ function writeSubmission({ server }: TestApp, overrides: Partial<TestSubmission>
   return server.get(SUBMISSION_PATH);
 }
 
-async function openFinalTest(submission?: Partial<TestSubmission>): Promise<TestApp> {
+async function openFinalTest(
+  submission?: Partial<TestSubmission>,
+  children = [buildChild()],
+): Promise<TestApp> {
   const app = await renderApp({
+    children,
     prepare: (preparedApp) => void (submission && writeSubmission(preparedApp, submission)),
   });
   app.server.functions.checkDiplomaName = () => ({ unsupportedCharacters: [] });
@@ -26,7 +30,7 @@ async function openFinalTest(submission?: Partial<TestSubmission>): Promise<Test
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function chooseClip(title: string): Promise<void> {
@@ -167,4 +171,31 @@ test('resubmits the kept clip with the replacement', async () => {
     SUBMITTED_CLIPS[0],
     { exerciseKey: 'backFloat', media: { durationSec: 12 } },
   ]);
+});
+
+describe('while a replacement clip is being compressed', () => {
+  beforeEach(async () => {
+    const { services } = await openFinalTest(RETRY_VERDICT, [
+      buildChild(),
+      buildChild({ id: 'teun', name: 'Teun', createdAt: Date.now() }),
+    ]);
+    services.mediaPicker.pick = (_kind, _source, onProgress) => new Promise(() => onProgress(0));
+    await replaceBackFloatClip();
+    await screen.findByRole('button', { name: /^Replace clip/, busy: true });
+    await pressButton('Close');
+  });
+
+  test('the test cannot be submitted', () => {
+    expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  });
+
+  test('the child cannot be switched', () => {
+    expect(screen.getByRole('button', { name: 'Mila, switch child' })).toBeDisabled();
+  });
+
+  test('leaving needs confirmation', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
 });

@@ -27,6 +27,7 @@ export const coachingTranslations = {
     emptyMessage: 'Ask a question, or send a photo or a video of up to {{seconds}} seconds.',
     closed: 'This conversation is closed. A new message reopens it.',
     loadEarlier: 'Load earlier messages',
+    loadEarlierFailed: 'We couldn’t load them. Check your connection.',
     goneTitle: 'This conversation was deleted',
     goneMessage: 'The child’s details were removed, and the messages with them.',
   },

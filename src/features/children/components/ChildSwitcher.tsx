@@ -22,7 +22,12 @@ import { selectChild } from '../children';
 import { formatChildAge } from '../formatChildAge';
 import { useChildren, useSelectedChild } from '../hooks/useChildren';
 
-export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }): ReactElement {
+interface ChildSwitcherProps {
+  isAgeHidden?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ChildSwitcher({ isAgeHidden = false, isDisabled = false }: ChildSwitcherProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -32,7 +37,7 @@ export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const age = isAgeHidden ? null : formatChildAge(selectedChild.birthDate);
 
-  function closeSheetAnd(runAction: () => void): () => void {
+  function createSheetAction(runAction: () => void): () => void {
     return () => {
       setIsSheetVisible(false);
       runAction();
@@ -43,6 +48,7 @@ export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }
     <>
       <Pressable
         aria-label={t('children.switcher.label', { name: selectedChild.name })}
+        disabled={isDisabled}
         onPress={() => setIsSheetVisible(true)}
         style={styles.pill}
       >
@@ -70,7 +76,7 @@ export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }
               description={formatChildAge(child.birthDate) ?? undefined}
               trailing={<Avatar name={child.name} />}
               isSelected={child.id === selectedChild.id}
-              onPress={closeSheetAnd(() => selectChild(session, child.id))}
+              onPress={createSheetAction(() => selectChild(session, child.id))}
             />
           ))}
         </Stack>
@@ -78,12 +84,12 @@ export function ChildSwitcher({ isAgeHidden = false }: { isAgeHidden?: boolean }
           variant="tonal"
           icon={Plus}
           label={t('children.add')}
-          onPress={closeSheetAnd(() => navigation.navigate('ChildForm'))}
+          onPress={createSheetAction(() => navigation.navigate('ChildForm'))}
         />
         <Button
           variant="plain"
           label={t('children.manage')}
-          onPress={closeSheetAnd(() => navigation.navigate('Children'))}
+          onPress={createSheetAction(() => navigation.navigate('Children'))}
         />
       </Sheet>
     </>

@@ -3,7 +3,7 @@ import type { Role } from '@domain/profile';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, sizes, spacing } from '@/design-system';
+import { Button, FieldError, sizes, spacing, Stack } from '@/design-system';
 import type { ThreadMessages } from '../hooks/useMessages';
 import type { UnsentMessage } from '../messages';
 import { SentMessageBubble } from './SentMessageBubble';
@@ -44,19 +44,22 @@ export function MessageList({ messages, viewerRole, notice }: MessageListProps):
           )}
         </View>
       )}
-      onEndReached={earlierPage.isError ? undefined : earlierPage.load}
+      onEndReached={earlierPage.isError ? undefined : earlierPage.loadMessages}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={notice}
       ListFooterComponent={
         earlierPage.isAvailable ? (
-          <Button
-            variant="plain"
-            label={t('coaching.thread.loadEarlier')}
-            isLoading={earlierPage.isLoading}
-            onPress={earlierPage.load}
-          />
+          <Stack align="center">
+            <Button
+              variant="plain"
+              label={t('coaching.thread.loadEarlier')}
+              isLoading={earlierPage.isLoading}
+              onPress={earlierPage.loadMessages}
+            />
+            {earlierPage.isError && <FieldError message={t('coaching.thread.loadEarlierFailed')} />}
+          </Stack>
         ) : null
       }
     />

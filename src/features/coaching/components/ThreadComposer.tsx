@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, MessageComposer, Row, Text } from '@/design-system';
+import { DiscardChangesDialog, IconButton, MessageComposer, Row, Text } from '@/design-system';
 import { deleteLocalMedia, MediaThumbnail, useMediaPicker } from '@/features/media';
 import { useSession } from '@/services/session';
 import type { MessageDraft } from '../hooks/useMessageDraft';
@@ -99,6 +99,7 @@ export function ThreadComposer({ threadKey, draft, placeholder }: ThreadComposer
         onSend={sendMessage}
       />
       {picker.dialog}
+      <DiscardChangesDialog hasChanges={picker.isPreparing} />
     </>
   );
 }

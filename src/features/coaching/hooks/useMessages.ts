@@ -18,7 +18,7 @@ export interface ThreadMessages {
   sentMessages: CoachMessage[];
   /** Newest first. */
   unsentMessages: UnsentMessage[];
-  earlierPage: { isAvailable: boolean; isLoading: boolean; isError: boolean; load: () => void };
+  earlierPage: { isAvailable: boolean; isLoading: boolean; isError: boolean; loadMessages: () => void };
 }
 
 /** Keeps the newest page live, and loads earlier pages on request. */
@@ -41,7 +41,7 @@ export function useMessages({ userId, childId }: ThreadKey): ThreadMessages {
   useEffect(() => mirrorNewestMessages(session, { userId, childId }), [session, userId, childId]);
 
   const isAvailable = oldestMessage !== undefined && oldestMessage.sequence > 1;
-  function load(): void {
+  function loadMessages(): void {
     if (!isAvailable || pageFetch.isPending) return;
     // Raising the limit first shows a page that is already on the device without waiting for the server.
     setLimit(sentMessages.length + MESSAGE_PAGE_SIZE);
@@ -51,6 +51,6 @@ export function useMessages({ userId, childId }: ThreadKey): ThreadMessages {
   return {
     sentMessages,
     unsentMessages,
-    earlierPage: { isAvailable, isLoading: pageFetch.isPending, isError: pageFetch.isError, load },
+    earlierPage: { isAvailable, isLoading: pageFetch.isPending, isError: pageFetch.isError, loadMessages },
   };
 }

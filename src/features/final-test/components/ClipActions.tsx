@@ -2,7 +2,7 @@ import type { Exercise } from '@domain/catalog';
 import Images from 'lucide-react-native/icons/images';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '@/design-system';
@@ -17,6 +17,8 @@ interface ClipActionsProps {
   /** The component stays mounted while hidden, so that it still receives a video that is being compressed. */
   isVisible: boolean;
   isHighlighted: boolean;
+  /** Receives 1 when a pick starts, and -1 when it ends. */
+  onPickCountChange: (difference: number) => void;
 }
 
 export function ClipActions({
@@ -25,6 +27,7 @@ export function ClipActions({
   hasClip,
   isVisible,
   isHighlighted,
+  onPickCountChange,
 }: ClipActionsProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
@@ -34,6 +37,12 @@ export function ClipActions({
     recoveryKey: key,
     onPicked: (media) => saveDraftClip(session, childId, { exerciseKey: key, media }),
   });
+
+  useEffect(() => {
+    if (!isPreparing) return;
+    onPickCountChange(1);
+    return () => onPickCountChange(-1);
+  }, [isPreparing, onPickCountChange]);
 
   return (
     <>

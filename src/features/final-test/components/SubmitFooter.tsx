@@ -14,11 +14,19 @@ interface SubmitFooterProps {
   child: Child;
   test: FinalTest;
   isBlockShown: boolean;
+  /** Submitting now would send the clip that the parent is replacing. */
+  isPreparingClip: boolean;
   /** Called instead of submitting while a clip is missing. */
   onBlocked: () => void;
 }
 
-export function SubmitFooter({ child, test, isBlockShown, onBlocked }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({
+  child,
+  test,
+  isBlockShown,
+  isPreparingClip,
+  onBlocked,
+}: SubmitFooterProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const uploadPercent = useUploadPercent(child.id);
@@ -53,6 +61,7 @@ export function SubmitFooter({ child, test, isBlockShown, onBlocked }: SubmitFoo
       <Button
         label={t('finalTest.submit.action')}
         isMuted={missingCount > 0}
+        isDisabled={isPreparingClip}
         onPress={missingCount > 0 ? onBlocked : () => setIsDialogVisible(true)}
       />
       {isDialogVisible && (

@@ -2,9 +2,10 @@ import type { Child } from '@domain/children';
 import { findClip, isEditable } from '@domain/finalTest';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
-import { useRef, useState, type ReactElement } from 'react';
+import { useReducer, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  DiscardChangesDialog,
   Notice,
   QueryView,
   Row,
@@ -44,6 +45,11 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
   const hasSiblings = useChildren().length > 1;
   const isUploading = useUploadPercent(child.id) !== null;
   const [isBlockShown, setIsBlockShown] = useState(false);
+  const [pickCount, changePickCount] = useReducer(
+    (count: number, difference: number) => count + difference,
+    0,
+  );
+  const isPreparingClip = pickCount > 0;
   // Undefined follows the first missing exercise, and null collapses all.
   const [selectedKey, setSelectedKey] = useState<string | null>();
   const scrollRef = useRef<ScreenScrollRef>(null);
@@ -67,6 +73,7 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
             child={child}
             test={test}
             isBlockShown={isBlockShown}
+            isPreparingClip={isPreparingClip}
             onBlocked={showMissingExercises}
           />
         )
@@ -74,7 +81,7 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
     >
       {hasSiblings && (
         <Row justify="center">
-          <ChildSwitcher />
+          <ChildSwitcher isDisabled={isPreparingClip} />
         </Row>
       )}
       {submission?.certificateId ? (
@@ -116,6 +123,7 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
                 hasClip={clip !== undefined}
                 isVisible={isExpanded || isHighlighted}
                 isHighlighted={isHighlighted}
+                onPickCountChange={changePickCount}
               />
             )}
           </ExerciseCard>
@@ -124,6 +132,7 @@ function ChildTest({ child, test }: { child: Child; test: FinalTest }): ReactEle
       <Text variant="small" color="textSecondary" align="center">
         {t('finalTest.privacy')}
       </Text>
+      <DiscardChangesDialog hasChanges={isPreparingClip} />
     </Screen>
   );
 }
