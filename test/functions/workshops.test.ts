@@ -124,6 +124,17 @@ describe('assignWorkshopSlot', () => {
     expect(storedTickets.map((ticket) => ticket?.slot)).toEqual([SLOT, SLOT]);
   });
 
+  test('keeps both the slot and details that are saved concurrently', async () => {
+    const ticket = await createTicket(workshop, { userId: parent.userId });
+
+    await Promise.all([
+      assignSlot([ticket], SLOT),
+      callFunction(parent, 'saveTicketChild', { ticketId: ticket.id, child: CHILD }),
+    ]);
+
+    expect(await readTicket(ticket.id)).toMatchObject({ slot: SLOT, child: CHILD });
+  });
+
   test('removes a slot', async () => {
     const ticket = await createTicket(workshop, { slot: SLOT });
 

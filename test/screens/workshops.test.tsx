@@ -6,8 +6,10 @@ import type {
   Workshop,
 } from '@domain/workshops';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deleteChild } from '@/features/children/children';
 import { BackendError } from '@/services/backend/BackendError';
-import { buildChild, DAY_MS, USER_ID } from '../support/builders';
+import { settingsCollection } from '@/services/store/settings';
+import { buildChild, CHILD_ID, DAY_MS, USER_ID } from '../support/builders';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { buildTicket, buildWorkshop } from '../support/workshopBuilders';
 
@@ -98,6 +100,16 @@ describe('a ticket', () => {
     await pressButton('Edit Mila’s details');
 
     expect(screen.queryByRole('button', { name: 'Discard changes' })).toBeNull();
+  });
+
+  test('keeps no draft about a deleted child', async () => {
+    const app = await openTicket({});
+    await pressButton('Add your child’s details');
+    fireEvent.changeText(screen.getByLabelText('Child’s name'), 'Mila de Wit');
+
+    deleteChild(app.session, CHILD_ID);
+
+    expect(app.session.store.get(settingsCollection, 'ticketDraft/ticket-1')).toBeNull();
   });
 
   test('requires a swim level', async () => {

@@ -12,17 +12,17 @@ export const assignWorkshopSlot = defineStaffCallable(assignSlotRequestSchema, a
     throw createRefusal('invalid-argument', 'slotBeforeStart', message);
   }
 
-  const snapshots = await firestore.getAll(...[...new Set(ticketIds)].map((id) => ticketsCollection.doc(id)));
-  const batch = firestore.batch();
-  for (const snapshot of snapshots) {
-    if (snapshot.get('workshopId') !== workshopId || snapshot.get('status') !== 'bought') {
-      throw createRefusal(
-        'not-found',
-        'ticketNotFound',
-        `Workshop ${workshopId} has no ticket ${snapshot.id}`,
-      );
+  const ticketRefs = [...new Set(ticketIds)].map((id) => ticketsCollection.doc(id));
+  await firestore.runTransaction(async (transaction) => {
+    for (const snapshot of await transaction.getAll(...ticketRefs)) {
+      if (snapshot.get('workshopId') !== workshopId || snapshot.get('status') !== 'bought') {
+        throw createRefusal(
+          'not-found',
+          'ticketNotFound',
+          `Workshop ${workshopId} has no ticket ${snapshot.id}`,
+        );
+      }
+      transaction.update(snapshot.ref, { slot });
     }
-    batch.update(snapshot.ref, { slot }, { lastUpdateTime: snapshot.updateTime });
-  }
-  await batch.commit();
+  });
 });

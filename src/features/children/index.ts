@@ -7,4 +7,4 @@ export {
 } from './hooks/useChildren';
 export { ChildrenRow } from './components/ChildrenRow';
 export { ChildSwitcher } from './components/ChildSwitcher';
-export { formatChildAge } from './formatChildAge';
+export { formatAge, formatChildAge } from './formatChildAge';

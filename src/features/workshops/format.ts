@@ -3,9 +3,8 @@ import type { Slot, TicketChild, Workshop } from '@domain/workshops';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
+import { formatAge } from '@/features/children';
 import { workshopsTranslations } from './translations';
-
-const FIRST_AGE_IN_YEARS_MONTHS = 24;
 
 export function formatWorkshopStart({ date, startTime }: Workshop): string {
   return t('workshops.start', { date: format(parseISO(date), 'EEE d MMM yyyy'), time: startTime });
@@ -16,12 +15,6 @@ export function formatTimeZoneNote({ timeZone }: Workshop): string | null {
   return timeZone === getDeviceTimeZone()
     ? null
     : t('workshops.timeZoneNote', { city: getTimeZoneCity(timeZone) });
-}
-
-function formatAge(ageMonths: number): string {
-  return ageMonths < FIRST_AGE_IN_YEARS_MONTHS
-    ? t('workshops.age.months', { count: ageMonths })
-    : t('workshops.age.years', { count: Math.floor(ageMonths / 12) });
 }
 
 export function formatAgeAndLevel({ ageMonths, swimLevel }: TicketChild): string {

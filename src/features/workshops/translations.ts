@@ -5,13 +5,6 @@ export const workshopsTranslations = {
   start: '{{date}}, {{time}}',
   timeZoneNote: '{{city}} time',
   past: 'Past',
-  age: {
-    months_zero: 'Newborn',
-    months_one: '{{count}} month',
-    months_other: '{{count}} months',
-    years_one: '{{count}} year',
-    years_other: '{{count}} years',
-  },
   levels: {
     newToWater: { title: 'New to water', description: 'Still getting used to splashes' },
     goesUnder: { title: 'Goes under', description: 'Happily dips under and comes up' },

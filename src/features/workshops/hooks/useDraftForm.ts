@@ -15,8 +15,11 @@ interface DraftForm<Values extends FieldValues, Output> {
   clearDraft: () => void;
 }
 
-/** A form whose unsaved changes outlast the screen and a restart. `draftName` must not change. */
-export function useDraftForm<Values extends FieldValues, Output>(
+/**
+ * A form whose unsaved changes outlast the screen and a restart. `draftName` must not change.
+ * A draft with a `childId` field is deleted with that child.
+ */
+export function useDraftForm<Values extends FieldValues & { childId?: string | null }, Output>(
   draftName: string,
   schema: z.ZodType<Output, Values>,
   initialValues: Values,
@@ -33,7 +36,8 @@ export function useDraftForm<Values extends FieldValues, Output>(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => writeSetting(store, setting, values),
+        callback: ({ values }) =>
+          writeSetting(store, { ...setting, childId: values.childId ?? undefined }, values),
       }),
     [form, setting, store],
   );
