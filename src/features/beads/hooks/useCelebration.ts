@@ -26,7 +26,7 @@ export interface Celebration {
   expansion: SharedValue<number>;
   /** The text and the stamp fade in. */
   reveal: SharedValue<number>;
-  skip: () => void;
+  skipAnimation: () => void;
 }
 
 function playSuccessHaptic(): void {
@@ -58,9 +58,9 @@ export function useCelebration(): Celebration {
     return () => clearTimeout(hapticTimer);
   }, [arrival, expansion, fill, isMotionReduced, reveal]);
 
-  function skip(): void {
+  function skipAnimation(): void {
     for (const value of [fill, arrival, expansion, reveal]) value.set(1);
   }
 
-  return { fill, arrival, expansion, reveal, skip };
+  return { fill, arrival, expansion, reveal, skipAnimation };
 }

@@ -37,7 +37,7 @@ export function BeadEarnedScreen({ navigation, route }: ScreenProps<'BeadEarned'
   }
 
   return (
-    <View style={styles.screen} onTouchStart={celebration.skip}>
+    <View style={styles.screen} onTouchStart={celebration.skipAnimation}>
       <StatusBar style="light" />
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <LinearGradient

@@ -35,12 +35,12 @@ export function PoolMapPane(): ReactElement {
   async function centerOnDevice(): Promise<void> {
     setChosenTown(null);
     setRecenterCount(recenterCount + 1);
-    await location.retry();
+    await location.retryLocation();
   }
 
   function renderBody(): ReactElement {
     if (query.trim()) return <TownResults query={query} onSelect={chooseTown} />;
-    if (!origin) return <LocationPrompt problem={location.problem} onRetry={location.retry} />;
+    if (!origin) return <LocationPrompt problem={location.problem} onRetry={location.retryLocation} />;
     return (
       <NearestPools
         key={`${origin.lat},${origin.lng},${recenterCount}`}

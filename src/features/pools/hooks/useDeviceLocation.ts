@@ -13,7 +13,7 @@ interface DeviceLocation {
   /** Null while the first attempt runs, and when there is a position. */
   problem: LocationProblem | null;
   /** Asks for permission again, or opens the settings when the system no longer shows its prompt. */
-  retry: () => Promise<void>;
+  retryLocation: () => Promise<void>;
 }
 
 /** The request has no timeout of its own, and indoors it may never resolve. */
@@ -58,13 +58,13 @@ export function useDeviceLocation(): DeviceLocation {
     retry: false,
   });
 
-  async function retry(): Promise<void> {
+  async function retryLocation(): Promise<void> {
     const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
     if (!granted && !canAskAgain) return openSettings();
     if (!granted) await Location.requestForegroundPermissionsAsync();
     await refetch();
   }
 
-  if (typeof data === 'object') return { position: data, problem: null, retry };
-  return { position: null, problem: isError ? 'unavailable' : (data ?? null), retry };
+  if (typeof data === 'object') return { position: data, problem: null, retryLocation };
+  return { position: null, problem: isError ? 'unavailable' : (data ?? null), retryLocation };
 }
