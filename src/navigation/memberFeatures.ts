@@ -6,10 +6,8 @@ import { catalogFeature } from '@/features/catalog/feature';
 import { childrenFeature } from '@/features/children/feature';
 import { coachingFeature } from '@/features/coaching/feature';
 import { communityFeature } from '@/features/community/feature';
-import { coursesFeature } from '@/features/courses/feature';
 import { downloadsFeature } from '@/features/downloads/feature';
 import { finalTestFeature } from '@/features/final-test/feature';
-import { homeFeature } from '@/features/home/feature';
 import { lessonFeature } from '@/features/lesson/feature';
 import { mediaFeature } from '@/features/media/feature';
 import { passportFeature } from '@/features/passport/feature';
@@ -31,10 +29,8 @@ export const memberFeatures: FeatureModule[] = [
   childrenFeature,
   coachingFeature,
   communityFeature,
-  coursesFeature,
   downloadsFeature,
   finalTestFeature,
-  homeFeature,
   lessonFeature,
   mediaFeature,
   passportFeature,
