@@ -9,7 +9,6 @@ import { communityFeature } from '@/features/community/feature';
 import { downloadsFeature } from '@/features/downloads/feature';
 import { finalTestFeature } from '@/features/final-test/feature';
 import { lessonFeature } from '@/features/lesson/feature';
-import { mediaFeature } from '@/features/media/feature';
 import { passportFeature } from '@/features/passport/feature';
 import { poolsFeature } from '@/features/pools/feature';
 import { progressFeature } from '@/features/progress/feature';
@@ -32,7 +31,6 @@ export const memberFeatures: FeatureModule[] = [
   downloadsFeature,
   finalTestFeature,
   lessonFeature,
-  mediaFeature,
   passportFeature,
   poolsFeature,
   progressFeature,

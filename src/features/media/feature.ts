@@ -1,3 +1,0 @@
-import type { FeatureModule } from '@/features/featureModule';
-
-export const mediaFeature: FeatureModule = {};
