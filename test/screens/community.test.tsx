@@ -20,8 +20,11 @@ async function renderFeed(contributions: (Post | PostComment)[] = [POST]): Promi
     if (!server.get(path)) store(buildPost({ id: postId, userId: USER_ID, text, photoId: photoId ?? null }));
     return server.get(path);
   };
-  server.functions.createComment = ({ commentId, text }: CreateCommentRequest) =>
-    store(buildComment(POST, { id: commentId, text }));
+  server.functions.createComment = ({ commentId, text }: CreateCommentRequest) => {
+    const comment = buildComment(POST, { id: commentId, userId: USER_ID, text });
+    store(comment);
+    return comment;
+  };
   server.functions.deleteContribution = ({ postId }: { postId: string }) => server.delete(`posts/${postId}`);
   await app.navigate('Tabs', { screen: 'Community' });
   return app;
@@ -34,6 +37,17 @@ async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
 async function writePost(text: string): Promise<void> {
   await pressButtons('Write a post');
   fireEvent.changeText(await screen.findByLabelText('Your post'), text);
+}
+
+async function commentOnLongThread(text: string): Promise<TestApp> {
+  const earlierComments = Array.from({ length: 60 }, () =>
+    buildComment(POST, { displayName: 'Tess', createdAt: 1 }),
+  );
+  const app = await renderFeed([POST, ...earlierComments]);
+  await app.navigate('Post', { postId: POST.id });
+  fireEvent.changeText(await screen.findByLabelText('Write a comment'), text);
+  await pressButtons('Send comment');
+  return app;
 }
 
 describe('the feed', () => {
@@ -101,6 +115,17 @@ describe('the composer', () => {
     expect(post?.photoId).toContain(`/posts/${post?.id}/`);
   });
 
+  test('asks before leaving while a photo is being prepared', async () => {
+    const { services } = await renderFeed();
+    services.mediaPicker.pick = () => new Promise(() => {});
+    await pressButtons('Write a post', 'Add a photo', 'Choose a photo', 'Close');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Add a photo' })).toBeBusy());
+
+    await pressButtons('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('asks for text before sharing', async () => {
     await renderFeed();
     await writePost('  ');
@@ -133,6 +158,21 @@ describe('a post', () => {
 
     expect(await screen.findByRole('button', { name: 'Options for the comment by Jonas' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
+  });
+
+  test('shows a sent comment that belongs to a page that is not loaded', async () => {
+    await commentOnLongThread('Go Finn!');
+
+    expect(await screen.findByText('Go Finn!')).toBeOnTheScreen();
+  });
+
+  test('removes a deleted comment that belongs to a page that is not loaded', async () => {
+    const { server } = await commentOnLongThread('Go Finn!');
+    server.functions.deleteContribution = jest.fn();
+
+    await pressButtons('Options for the comment by Jonas', 'Delete comment', 'Delete');
+
+    await waitFor(() => expect(screen.queryByText('Go Finn!')).toBeNull());
   });
 
   test('says so when it has been hidden', async () => {

@@ -130,6 +130,30 @@ describe('the form', () => {
     expect(services.openSettings).toHaveBeenCalled();
   });
 
+  test('asks before leaving while a photo is being prepared', async () => {
+    const { services } = await openPassport();
+    services.mediaPicker.pick = () => new Promise(() => {});
+    await pressButton('Add adventure');
+    await pressButton('Choose a photo from the library');
+    await waitFor(() => expect(screen.getByRole('button', { name: /^Choose a photo/ })).toBeBusy());
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('cannot be saved while a replacement photo is being prepared', async () => {
+    const { services } = await openPassport();
+    await fillNewAdventure('Westside pool');
+    services.mediaPicker.pick = () => new Promise(() => {});
+
+    await pressButton('Change photo');
+    await pressButton('Choose a photo');
+    await pressButton('Close');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Save adventure' })).toBeDisabled());
+  });
+
   test('keeps its draft across a restart', async () => {
     const app = await openPassport();
     await fillNewAdventure('Westside pool');

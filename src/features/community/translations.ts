@@ -6,6 +6,7 @@ export const communityTranslations = {
   emptyTitle: 'Calm waters here',
   emptyMessage: 'Share a small win or ask a question. Other parents will be glad you did.',
   writeFirstPost: 'Write the first post',
+  backToFeed: 'Back to the feed',
   loadMore: 'Show more',
   staleFeed: 'We couldn’t update the feed. Pull down to try again.',
   staffBadge: 'Coach',

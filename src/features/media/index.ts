@@ -4,6 +4,6 @@ export { MediaThumbnail } from './components/MediaThumbnail';
 export { MediaViewer } from './components/MediaViewer';
 export { VideoClipPlayer } from './components/VideoClipPlayer';
 export { useIsCameraDenied } from './hooks/useIsCameraDenied';
-export { useMediaPicker } from './hooks/useMediaPicker';
+export { useMediaPicker, type MediaPickerControls } from './hooks/useMediaPicker';
 export { useMediaUri } from './hooks/useMediaUri';
 export { deleteLocalMedia, moveLocalPhoto, uploadMedia, type LocalMedia } from './localMedia';

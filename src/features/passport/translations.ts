@@ -62,7 +62,7 @@ export const passportTranslations = {
     changePhoto: 'Change photo',
     date: 'Date',
     place: 'Place (optional)',
-    placePlaceholder: 'Bath at home, the local pool…',
+    placePlaceholder: 'The bath, the local pool…',
     note: 'Note (optional)',
     notePlaceholder: 'What would you like to remember?',
     save: 'Save adventure',

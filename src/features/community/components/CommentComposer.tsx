@@ -1,4 +1,9 @@
-import { commentTextSchema, MAX_COMMENT_LENGTH, type CreateCommentRequest } from '@domain/community';
+import {
+  commentTextSchema,
+  MAX_COMMENT_LENGTH,
+  type CreateCommentRequest,
+  type PostComment,
+} from '@domain/community';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageComposer } from '@/design-system';
@@ -6,11 +11,16 @@ import { createId } from '@/services/ids';
 import { useDraft } from '@/services/store';
 import { useContributionMutation } from '../hooks/useContributionMutation';
 
-export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }): ReactElement {
+interface CommentComposerProps {
+  postId: string;
+  onSent: (comment: PostComment) => void;
+}
+
+export function CommentComposer({ postId, onSent }: CommentComposerProps): ReactElement {
   const { t } = useTranslation();
   const [text, saveDraft, clearDraft] = useDraft({ name: `drafts/comment/${postId}`, defaultValue: '' });
   const [validationError, setValidationError] = useState<string>();
-  const mutation = useContributionMutation<CreateCommentRequest>('createComment', (request) => {
+  const mutation = useContributionMutation<CreateCommentRequest, PostComment>('createComment', (request) => {
     // The member may have begun the next comment meanwhile.
     if (request.text === text) clearDraft();
   });

@@ -11,13 +11,13 @@ import { ContributionBody } from './ContributionBody';
 import { ContributionMenu } from './ContributionMenu';
 import { PageFooter } from './PageFooter';
 
-function CommentCard({ comment }: { comment: PostComment }): ReactElement {
+function CommentCard({ comment, onRemoved }: { comment: PostComment; onRemoved: () => void }): ReactElement {
   return (
     <Card role="article" radius="row" gap="xs">
       <AuthorRow
         contribution={comment}
         avatarSize={36}
-        trailing={<ContributionMenu contribution={comment} />}
+        trailing={<ContributionMenu contribution={comment} onRemoved={onRemoved} />}
       />
       <ContributionBody contribution={comment} />
     </Card>
@@ -26,15 +26,29 @@ function CommentCard({ comment }: { comment: PostComment }): ReactElement {
 
 interface PostThreadProps {
   post: Post;
+  /** The comments that the member has sent since opening the post. */
+  sentComments: PostComment[];
   listRef: Ref<FlatList<PostComment>>;
+  onCommentRemoved: (commentId: string) => void;
 }
 
-export function PostThread({ post, listRef }: PostThreadProps): ReactElement {
+export function PostThread({ post, sentComments, listRef, onCommentRemoved }: PostThreadProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const commentsQuery = useComments(post.id);
   const refreshPost = useRefreshPost();
   const refreshControl = usePullToRefresh(() => refreshPost(post.id));
+
+  const loadedIds = new Set(commentsQuery.data?.map(({ id }) => id));
+  const unloadedSentComments = commentsQuery.hasNextPage
+    ? sentComments.filter(({ id }) => !loadedIds.has(id))
+    : [];
+  // A page loaded by scrolling would push the member's new comment out of view.
+  const loadsOnScroll = !commentsQuery.isError && unloadedSentComments.length === 0;
+
+  function renderComment(comment: PostComment): ReactElement {
+    return <CommentCard key={comment.id} comment={comment} onRemoved={() => onCommentRemoved(comment.id)} />;
+  }
 
   /** A slow deletion can finish after the member has left. */
   function leaveScreen(): void {
@@ -65,14 +79,19 @@ export function PostThread({ post, listRef }: PostThreadProps): ReactElement {
     <FlatList
       ref={listRef}
       data={commentsQuery.data}
-      renderItem={({ item }) => <CommentCard comment={item} />}
+      renderItem={({ item }) => renderComment(item)}
       refreshControl={refreshControl}
-      onEndReached={commentsQuery.isError ? undefined : commentsQuery.fetchNextPage}
+      onEndReached={loadsOnScroll ? commentsQuery.fetchNextPage : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
-      ListFooterComponent={<PageFooter query={commentsQuery} />}
+      ListFooterComponent={
+        <Stack gap="md">
+          <PageFooter query={commentsQuery} />
+          {unloadedSentComments.map(renderComment)}
+        </Stack>
+      }
       contentContainerStyle={listContentStyle}
     />
   );

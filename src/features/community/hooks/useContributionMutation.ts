@@ -9,16 +9,16 @@ import { useRefreshPost } from './useCommunityQueries';
 type FunctionName = 'createComment' | 'deleteContribution' | 'moderateContribution' | 'reportContribution';
 
 /** Calls a function that changes a post or comment, and stays pending until the lists show the change. */
-export function useContributionMutation<Request extends ContributionKey>(
+export function useContributionMutation<Request extends ContributionKey, Result = void>(
   functionName: FunctionName,
   onSuccess?: (request: Request) => void,
-): UseMutationResult<void, Error, Request> {
+): UseMutationResult<Result, Error, Request> {
   const { t } = useTranslation();
   const { backend } = useServices();
   const refreshPost = useRefreshPost();
 
   return useMutation({
-    mutationFn: (request: Request) => backend.callFunction(functionName, request),
+    mutationFn: (request: Request) => backend.callFunction<Result>(functionName, request),
     onSuccess: async (_result, request) => {
       onSuccess?.(request);
       await refreshPost(request.postId);

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, EmptyState, ListRow, ListSection, Screen, Text } from '@/design-system';
+import type { ScreenProps } from '@/features/routes';
 import { useSession } from '@/services/session';
 import { useDocuments } from '@/services/store';
 import { blockedMembersCollection, unblockMember } from '../blockedMembers';
 
-export function BlockedMembersScreen(): ReactElement {
+export function BlockedMembersScreen({ navigation }: ScreenProps<'BlockedMembers'>): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const blockedMembers = useDocuments(blockedMembersCollection, { order: 'desc' });
@@ -13,7 +14,11 @@ export function BlockedMembersScreen(): ReactElement {
   if (blockedMembers.length === 0) {
     return (
       <Screen title={t('community.blocked.title')}>
-        <EmptyState title={t('community.blocked.emptyTitle')} message={t('community.blocked.emptyMessage')} />
+        <EmptyState
+          title={t('community.blocked.emptyTitle')}
+          message={t('community.blocked.emptyMessage')}
+          action={{ label: t('community.backToFeed'), onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Button,
+  DiscardChangesDialog,
   IconButton,
   Notice,
   ProgressBar,
@@ -48,6 +49,7 @@ export function NewPostScreen({ navigation }: ScreenProps<'NewPost'>): ReactElem
   return (
     <Screen
       title={t('community.composer.title')}
+      contentStyle={styles.content}
       footer={
         <>
           {isSending && draft.photo && (
@@ -113,11 +115,14 @@ export function NewPostScreen({ navigation }: ScreenProps<'NewPost'>): ReactElem
         message={t('community.composer.photoRule')}
       />
       {picker.dialog}
+      {/* The draft outlasts the screen, but a photo joins it only once it is prepared. */}
+      <DiscardChangesDialog hasChanges={picker.isPreparing} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
   photo: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -26,7 +26,7 @@ export function MediaStatus({ state, errorMessage }: MediaStatusProps): ReactEle
           <Text role="alert" color="onMediaBackground" align="center">
             {isOnline ? errorMessage : t('common.needsConnection')}
           </Text>
-          <Button label={t('common.tryAgain')} variant="surface" size="medium" onPress={state.retry} />
+          <Button label={t('common.tryAgain')} variant="tonal" size="medium" onPress={state.retry} />
         </>
       ) : (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.onMediaBackground} />

@@ -9,8 +9,12 @@ import {
   Stack,
   Text,
 } from '@/design-system';
-import { CameraPermissionNotice, MediaImage, useIsCameraDenied, useMediaPicker } from '@/features/media';
-import { useSession } from '@/services/session';
+import {
+  CameraPermissionNotice,
+  MediaImage,
+  useIsCameraDenied,
+  type MediaPickerControls,
+} from '@/features/media';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -19,32 +23,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface AdventurePhotoFieldProps {
-  childId: string;
-  /** Undefined for a new adventure. */
-  adventureId: string | undefined;
   /** Empty until a photo is picked. */
   photoId: string;
   error: string | undefined;
-  onChange: (photoId: string) => void;
+  picker: MediaPickerControls;
 }
 
-export function AdventurePhotoField({
-  childId,
-  adventureId,
-  photoId,
-  error,
-  onChange,
-}: AdventurePhotoFieldProps): ReactElement {
+export function AdventurePhotoField({ photoId, error, picker }: AdventurePhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { userId } = useSession();
   const isCameraDenied = useIsCameraDenied();
-  const { openPicker, pickFrom, isPreparing, dialog } = useMediaPicker({
-    target: { purpose: 'adventure', userId, childId },
-    kinds: ['photo'],
-    recoveryKey: adventureId,
-    onPicked: (media) => onChange(media.mediaId),
-  });
+  const { openPicker, pickFrom, isPreparing, dialog } = picker;
 
   return (
     <Stack gap="md">

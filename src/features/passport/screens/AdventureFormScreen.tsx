@@ -7,6 +7,7 @@ import {
   type ScreenScrollRef,
 } from '@/design-system';
 import { useSelectedChild } from '@/features/children';
+import { useMediaPicker } from '@/features/media';
 import { useAppNavigation, type ScreenProps } from '@/features/routes';
 import { DateField } from '@/services/date-picker/DateField';
 import { useDocument } from '@/services/store';
@@ -40,6 +41,12 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
   const childId = adventure?.childId ?? child.id;
   const { form, hasChanges, changePhoto, saveDetails, discardChanges } = useAdventureForm(childId, adventure);
   const [isSaved, setIsSaved] = useState(false);
+  const picker = useMediaPicker({
+    target: { purpose: 'adventure', userId: child.userId, childId },
+    kinds: ['photo'],
+    recoveryKey: adventure?.id,
+    onPicked: (media) => changePhoto(media.mediaId),
+  });
 
   // Leaving waits for this render, in which the discard dialog no longer guards the screen.
   useEffect(() => {
@@ -65,18 +72,16 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
       onBack={navigation.goBack}
       scrollRef={scrollRef}
       contentStyle={styles.content}
-      footer={<Button label={t('passport.form.save')} onPress={submitForm} />}
+      footer={<Button label={t('passport.form.save')} isDisabled={picker.isPreparing} onPress={submitForm} />}
     >
       <Controller
         control={form.control}
         name="photoId"
         render={({ field, fieldState }) => (
           <AdventurePhotoField
-            childId={childId}
-            adventureId={adventure?.id}
             photoId={field.value}
             error={fieldState.error && t('passport.form.errors.photoRequired')}
-            onChange={changePhoto}
+            picker={picker}
           />
         )}
       />
@@ -113,7 +118,10 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
         errorMessage={t('passport.form.errors.noteTooLong')}
         multiline
       />
-      <DiscardChangesDialog hasChanges={hasChanges && !isSaved} onDiscard={discardChanges} />
+      <DiscardChangesDialog
+        hasChanges={(hasChanges || picker.isPreparing) && !isSaved}
+        onDiscard={discardChanges}
+      />
     </Screen>
   );
 }

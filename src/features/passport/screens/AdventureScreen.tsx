@@ -48,7 +48,6 @@ export function AdventureScreen({ navigation, route }: ScreenProps<'Adventure'>)
           onPress={() => setIsConfirming(true)}
         />
       }
-      footerVariant="plain"
       footer={
         <Button
           label={t('passport.adventure.edit')}
