@@ -126,7 +126,7 @@ test('plays at half speed', async () => {
   const player = await loadPlayer();
 
   await pressButton('Speed 1×');
-  await pressButton(/^0.5×/);
+  fireEvent.press(await screen.findByRole('radio', { name: /^0.5×/ }));
 
   await waitFor(() => expect(player.playbackRate).toBe(0.5));
 });

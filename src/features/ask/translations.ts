@@ -6,7 +6,7 @@ export const askTranslations = {
   send: 'Send question',
   remaining_one: '1 question left today',
   remaining_other: '{{count}} questions left today',
-  noneRemaining: 'No questions left today. You can ask again from {{time}}.',
+  noneRemaining: 'No questions left today. More from {{time}}.',
   limitReached: 'That’s all {{limit}} questions for today. Your coach is still here for you.',
   emptyText: 'Type a question first.',
   textTooLong: 'Please keep your question to {{limit}} characters.',

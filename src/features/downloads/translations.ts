@@ -2,7 +2,7 @@ export const downloadsTranslations = {
   title: 'Downloads',
   offlineCount: '{{count}} offline',
   shortcutHint: 'For the poolside',
-  units: { kilobytes: '{{value}} kB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  units: { kilobytes: '{{value}}\u00a0kB', megabytes: '{{value}}\u00a0MB', gigabytes: '{{value}}\u00a0GB' },
   storage: {
     used: '{{size}} on this device',
     count_one: '{{count}} download saved',

@@ -5,11 +5,13 @@ export const lessonTranslations = {
   safetyTitle: 'Stay within arm’s reach',
   troubleshootingTitle: 'If it goes wrong',
   markDone: 'Mark as done for {{name}}',
+  markDoneShort: 'Mark as done',
   done: '{{name}} did this one',
   undo: 'Undo',
   nextLesson: 'Next lesson',
   finalTest: 'On to the final test',
   unlock: 'Subscribe or buy',
+  benefitsTitle: 'With a subscription',
   age: {
     months_one: 'Usually from {{count}} month',
     months_other: 'Usually from {{count}} months',

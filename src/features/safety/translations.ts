@@ -4,7 +4,7 @@ export const safetyTranslations = {
   heading: 'Stay close, every time',
   introduction:
     'Young children can drown silently, in seconds, in very little water. No lesson makes a child drown-proof.',
-  confirm: "I'll stay within reach",
+  confirm: 'I’ll stay within reach',
   rules: {
     reach: {
       title: 'Stay within arm’s reach',
@@ -33,7 +33,7 @@ export const safetyTranslations = {
   },
   signsTitle: 'Call emergency services if your child',
   signs: {
-    breathing: 'isn’t breathing, or is struggling to',
+    breathing: 'isn’t breathing, or struggles to breathe',
     response: 'doesn’t respond, is floppy or is hard to wake',
     colour: 'has blue or grey lips or skin',
     seizure: 'has a seizure',

@@ -3,6 +3,7 @@ export const staffTranslations = {
   reviewCount: '{{count}} to review',
   deniedTitle: 'For staff only',
   deniedMessage: 'This account isn’t on the team any more.',
+  deniedAction: 'Leave the staff area',
   sections: {
     tests: 'Tests',
     coaching: 'Coaching',

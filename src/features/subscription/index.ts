@@ -1,2 +1,3 @@
 export { SubscriptionBanner } from './components/SubscriptionBanner';
 export { SubscriptionRow } from './components/SubscriptionRow';
+export { Benefits } from './components/Benefits';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { EmptyState, ListRow, ListSection } from '@/design-system';
+import { StyleSheet } from 'react-native';
+import { Card, EmptyState, Icon, Row, Stack, Text } from '@/design-system';
 
 const SUGGESTION_KEYS = ['backFloat', 'temperature', 'fear', 'swallowing'] as const;
 
@@ -12,11 +13,20 @@ export function Suggestions({ onSelect }: { onSelect: (text: string) => void }):
   return (
     <>
       <EmptyState isCompact title={t('ask.welcome.title')} message={t('ask.welcome.message')} />
-      <ListSection>
+      <Stack gap="sm">
         {suggestions.map((text) => (
-          <ListRow key={text} title={text} icon={MessageCircleQuestionMark} onPress={() => onSelect(text)} />
+          <Card key={text} radius="row" padding="md" onPress={() => onSelect(text)}>
+            <Row gap="sm">
+              <Icon icon={MessageCircleQuestionMark} color="primary" size={20} />
+              <Text variant="label" style={styles.text}>
+                {text}
+              </Text>
+            </Row>
+          </Card>
         ))}
-      </ListSection>
+      </Stack>
     </>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

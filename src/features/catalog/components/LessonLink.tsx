@@ -4,7 +4,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, Icon, Pressable, radii, spacing, Stack, Text } from '@/design-system';
+import {
+  createThemedStyles,
+  Icon,
+  Pressable,
+  radii,
+  spacing,
+  Stack,
+  Text,
+  useIsLargeText,
+} from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import { useHasCourseAccess } from '../hooks/useAccess';
 import { LessonCover } from './LessonCover';
@@ -20,6 +29,7 @@ export function LessonLink({ lesson, onPress }: LessonLinkProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isLocked = !useHasCourseAccess()(lesson.courseId);
   const beadName = lesson.beadKey && t(`beads.shortNames.${lesson.beadKey}`);
   const details = [isLocked ? t('catalog.locked') : beadName, formatDuration(lesson.durationSec)]
@@ -33,7 +43,7 @@ export function LessonLink({ lesson, onPress }: LessonLinkProps): ReactElement {
       onPress={onPress ?? (() => navigation.navigate('Lesson', { lessonId: lesson.id }))}
       style={styles.row}
     >
-      <LessonCover lesson={lesson} style={styles.cover} />
+      {!isLargeText && <LessonCover lesson={lesson} style={styles.cover} />}
       <Stack flex={1}>
         <Text variant="rowTitle">{lesson.title}</Text>
         <Text variant="small" color="textSecondary">

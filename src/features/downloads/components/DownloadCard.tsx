@@ -12,6 +12,7 @@ import {
   spacing,
   Stack,
   Text,
+  useIsLargeText,
   type IconComponent,
   type Tone,
 } from '@/design-system';
@@ -33,6 +34,7 @@ const TILES: Record<Exclude<DownloadKind, 'lessonVideo'>, { icon: IconComponent;
 export function DownloadCard({ source, description, lesson }: DownloadListItem): ReactElement {
   const navigation = useAppNavigation();
   const state = useDownloadState(source);
+  const hasThumbnail = !useIsLargeText();
 
   function openDownload(): void {
     if (state.isLocked) navigation.navigate('Subscription', { courseId: source.courseId ?? undefined });
@@ -43,8 +45,10 @@ export function DownloadCard({ source, description, lesson }: DownloadListItem):
   return (
     <Card padding="md" gap="sm" radius="row" style={styles.card}>
       <Pressable onPress={openDownload} style={styles.content}>
-        {lesson && <LessonCover lesson={lesson} style={styles.cover} />}
-        {source.kind !== 'lessonVideo' && <IconTile {...TILES[source.kind]} size={THUMBNAIL_SIZE} />}
+        {hasThumbnail && lesson && <LessonCover lesson={lesson} style={styles.cover} />}
+        {hasThumbnail && source.kind !== 'lessonVideo' && (
+          <IconTile {...TILES[source.kind]} size={THUMBNAIL_SIZE} />
+        )}
         <Stack gap="xs" flex={1}>
           <Stack>
             <Text variant="rowTitle">{source.title}</Text>

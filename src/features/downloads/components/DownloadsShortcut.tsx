@@ -15,7 +15,7 @@ export function DownloadsShortcut(): ReactElement {
     <ShortcutCard
       title={t('downloads.title')}
       icon={Download}
-      tone="warning"
+      tone="success"
       subtitle={count > 0 ? t('downloads.offlineCount', { count }) : t('downloads.shortcutHint')}
       onPress={() => navigation.navigate('Downloads')}
     />

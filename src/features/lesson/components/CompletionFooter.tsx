@@ -13,6 +13,9 @@ import { markLessonDone, recordChange, useIsLessonDone } from '@/features/progre
 import { useAppNavigation } from '@/features/routes';
 import { useSession } from '@/services/session';
 
+/** A longer name wraps the button's label on a small phone. */
+const MAX_LABEL_NAME_LENGTH = 10;
+
 export function CompletionFooter({ lesson, child }: { lesson: Lesson; child: Child }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
@@ -27,8 +30,11 @@ export function CompletionFooter({ lesson, child }: { lesson: Lesson; child: Chi
     else void impactAsync();
   }
 
-  if (!isDone)
-    return <Button icon={Check} label={t('lesson.markDone', { name: child.name })} onPress={markDone} />;
+  if (!isDone) {
+    const fullLabel = t('lesson.markDone', { name: child.name });
+    const label = child.name.length > MAX_LABEL_NAME_LENGTH ? t('lesson.markDoneShort') : fullLabel;
+    return <Button icon={Check} label={label} aria-label={fullLabel} onPress={markDone} />;
+  }
 
   return (
     <>

@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import Gauge from 'lucide-react-native/icons/gauge';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionSheet, Chip } from '@/design-system';
+import { Chip, RadioCard, Sheet, Stack } from '@/design-system';
 import type { PlaybackController } from '../playback/PlaybackController';
 
 const PLAYBACK_RATES = [0.5, 0.75, 1, 1.25, 1.5];
@@ -14,6 +13,11 @@ export function PlayerOptions({ controller }: { controller: PlaybackController }
   const { t } = useTranslation();
   const currentRate = useStore(controller.state, (state) => state.rate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectRate(rate: number): void {
+    controller.setRate(rate);
+    setIsSheetOpen(false);
+  }
 
   return (
     <>
@@ -29,16 +33,24 @@ export function PlayerOptions({ controller }: { controller: PlaybackController }
         aria-label={t('lesson.player.speed', { rate: currentRate })}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ActionSheet
+      <Sheet
         isVisible={isSheetOpen}
         title={t('lesson.player.speedTitle')}
         onClose={() => setIsSheetOpen(false)}
-        actions={PLAYBACK_RATES.map((rate) => ({
-          label: t(rate === PLAYBACK_RATES[0] ? 'lesson.player.slowestRate' : 'lesson.player.rate', { rate }),
-          icon: rate === currentRate ? Check : Gauge,
-          onPress: () => controller.setRate(rate),
-        }))}
-      />
+      >
+        <Stack role="radiogroup" aria-label={t('lesson.player.speedTitle')} gap="sm">
+          {PLAYBACK_RATES.map((rate) => (
+            <RadioCard
+              key={rate}
+              title={t(rate === PLAYBACK_RATES[0] ? 'lesson.player.slowestRate' : 'lesson.player.rate', {
+                rate,
+              })}
+              isSelected={rate === currentRate}
+              onPress={() => selectRate(rate)}
+            />
+          ))}
+        </Stack>
+      </Sheet>
     </>
   );
 }

@@ -3,11 +3,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, Screen } from '@/design-system';
+import { Button, Card, EmptyState, IconButton, Screen, Text } from '@/design-system';
 import { useCatalog, useHasCourseAccess } from '@/features/catalog';
 import { useSelectedChild } from '@/features/children';
 import type { ScreenProps } from '@/features/routes';
 import { useHasSeenSafety } from '@/features/safety';
+import { Benefits } from '@/features/subscription';
 import { CompletionFooter } from '../components/CompletionFooter';
 import { LessonHeading } from '../components/LessonHeading';
 import { OpenLesson } from '../components/OpenLesson';
@@ -56,6 +57,12 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
       >
         <VideoNotice lesson={lesson} failure="locked" />
         <LessonHeading lesson={lesson} />
+        <Card gap="md">
+          <Text role="heading" variant="subheading">
+            {t('lesson.benefitsTitle')}
+          </Text>
+          <Benefits />
+        </Card>
       </Screen>
     );
   }

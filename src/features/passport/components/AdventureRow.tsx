@@ -1,4 +1,4 @@
-import { Card, createThemedStyles, radii, Row, spacing, Stack, Text } from '@/design-system';
+import { Card, createThemedStyles, radii, Row, spacing, Stack, Text, useIsLargeText } from '@/design-system';
 import { MediaImage } from '@/features/media';
 import { useAppNavigation } from '@/features/routes';
 import type { Adventure } from '@domain/passport';
@@ -24,6 +24,7 @@ export const AdventureRow = memo(function AdventureRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row align="stretch" style={styles.row}>
@@ -36,10 +37,10 @@ export const AdventureRow = memo(function AdventureRow({
         padding="sm"
         radius="row"
         onPress={() => navigation.navigate('Adventure', { adventureId: adventure.id })}
-        style={styles.card}
+        style={[styles.card, isLargeText && styles.stackedCard]}
       >
         <MediaImage mediaId={adventure.photoId} label="" style={styles.photo} />
-        <Stack flex={1}>
+        <Stack flex={isLargeText ? undefined : 1}>
           <Text variant="overline" color="textSecondary">
             {formatAdventureDate(adventure.date)}
           </Text>
@@ -79,5 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     marginVertical: 6,
   },
+  stackedCard: { flexDirection: 'column', alignItems: 'stretch' },
   photo: { width: '38%', maxWidth: 150, aspectRatio: 6 / 5, borderRadius: radii.iconTile + 2 },
 }));

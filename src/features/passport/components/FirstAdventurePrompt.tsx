@@ -1,4 +1,4 @@
-import { Button, Card, illustrations, Row, Stack, Text } from '@/design-system';
+import { Button, Card, illustrations, Row, Stack, Text, useIsLargeText } from '@/design-system';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
@@ -13,16 +13,19 @@ interface FirstAdventurePromptProps {
 /** Shorter than EmptyState, so that its button is on screen below the stamps. */
 export function FirstAdventurePrompt({ childName, onPress }: FirstAdventurePromptProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card gap="md" style={styles.card}>
       <Row gap="md">
-        <Image
-          source={illustrations.emptyState}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={styles.illustration}
-        />
+        {!isLargeText && (
+          <Image
+            source={illustrations.emptyState}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={styles.illustration}
+          />
+        )}
         <Stack flex={1}>
           <Text role="heading" variant="subheading">
             {t('passport.adventures.emptyTitle')}

@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, StepList, Text } from '@/design-system';
 import { useServices } from '@/services/services';
-import { EmergencyCallButton } from './EmergencyCallButton';
 import { EmergencyPanel } from './EmergencyPanel';
 
 const SIGN_KEYS = ['breathing', 'response', 'colour', 'seizure', 'afterWater', 'head', 'chemicals'] as const;
 const RESCUE_STEP_KEYS = ['call', 'breaths', 'compressions'] as const;
 
-export function FirstAid(): ReactElement {
+/** `action` follows the list of emergency signs. */
+export function FirstAid({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const number = useServices().config.emergencyNumber;
   const rescueSteps = RESCUE_STEP_KEYS.map((key) => ({
@@ -31,7 +31,7 @@ export function FirstAid(): ReactElement {
             </Row>
           ))}
         </Stack>
-        <EmergencyCallButton />
+        {action}
       </EmergencyPanel>
       <Card gap="md">
         <Text role="heading" variant="subheading">

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, lessonCovers, radii, Screen, spacing, Stack, Text } from '@/design-system';
 import type { ScreenProps } from '@/features/routes';
 import { useSetting } from '@/services/store';
+import { EmergencyCallButton } from '../components/EmergencyCallButton';
 import { FirstAid } from '../components/FirstAid';
 import { SafetyRules } from '../components/SafetyRules';
 import { hasSeenSafetySetting } from '../useHasSeenSafety';
@@ -29,7 +30,7 @@ export function SafetyScreen({ navigation, route }: ScreenProps<'Safety'>): Reac
   // A parent who opens the page by choice may be in an emergency, so first aid comes first.
   if (!nextLessonId) {
     return (
-      <Screen title={t('safety.title')}>
+      <Screen title={t('safety.title')} footer={<EmergencyCallButton />}>
         <FirstAid />
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('safety.heading')}
@@ -54,7 +55,7 @@ export function SafetyScreen({ navigation, route }: ScreenProps<'Safety'>): Reac
         <Text color="textSecondary">{t('safety.introduction')}</Text>
       </Stack>
       <SafetyRules />
-      <FirstAid />
+      <FirstAid action={<EmergencyCallButton />} />
       {disclaimer}
     </Screen>
   );

@@ -1,13 +1,13 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState, Screen, SegmentedControl, sizes, spacing } from '@/design-system';
+import { EmptyState, Screen, SegmentedControl, sizes, spacing } from '@/design-system';
 import { AgendaEditorPane } from '@/features/agenda';
 import { CoachingInboxPane } from '@/features/coaching';
 import { ModerationPane } from '@/features/community';
 import { TestReviewPane } from '@/features/final-test';
 import { useIsStaff } from '@/features/profile';
+import { useAppNavigation } from '@/features/routes';
 import { WorkshopSlotsPane } from '@/features/workshops';
 import { TeamPane } from '../components/TeamPane';
 
@@ -26,6 +26,7 @@ const SECTIONS = Object.keys(PANES_BY_SECTION) as Section[];
 
 export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const isStaff = useIsStaff();
   const [section, setSection] = useState<Section>('tests');
   const options = SECTIONS.map((value) => ({ value, label: t(`staff.sections.${value}`) }));
@@ -34,7 +35,11 @@ export function StaffScreen(): ReactElement {
   if (!isStaff) {
     return (
       <Screen title={t('staff.title')}>
-        <ErrorState icon={Lock} title={t('staff.deniedTitle')} message={t('staff.deniedMessage')} />
+        <EmptyState
+          title={t('staff.deniedTitle')}
+          message={t('staff.deniedMessage')}
+          action={{ label: t('staff.deniedAction'), onPress: () => navigation.popToTop() }}
+        />
       </Screen>
     );
   }

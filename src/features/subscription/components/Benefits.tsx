@@ -22,7 +22,7 @@ export function Benefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { alignSelf: 'center', maxWidth: '100%', marginBottom: spacing.xs },
+  list: { maxWidth: '100%', marginBottom: spacing.xs },
   benefit: { paddingVertical: 1 },
   text: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { HeroScreen, illustrations, Text } from '@/design-system';
+import { HeroScreen, illustrations, Stack, Text } from '@/design-system';
 import { useCatalog, useHasCourseAccess } from '@/features/catalog';
 import type { ScreenProps } from '@/features/routes';
 import { Benefits } from '../components/Benefits';
@@ -34,7 +34,9 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {t(subscription?.isActive ? 'subscription.activeTitle' : 'subscription.offerTitle')}
       </Text>
-      <Benefits />
+      <Stack align="center">
+        <Benefits />
+      </Stack>
       {!subscription?.isActive && <OfferSection lockedCourse={lockedCourse} onPurchased={returnToCourse} />}
       {subscription && <PlanSection subscription={subscription} />}
       <OwnedCoursesSection />
