@@ -7,6 +7,7 @@ import { BrowserPdfView } from './BrowserPdfView';
 import { BrowserPoolMap } from './BrowserPoolMap';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 import { createBrowserMediaPicker } from './createBrowserMediaPicker';
+import { createBrowserNotifier } from './createBrowserNotifier';
 import { mountLoginPicker } from './mountLoginPicker';
 import { openBrowserDatabase } from './openBrowserDatabase';
 
@@ -26,6 +27,7 @@ export async function createPreviewServices(): Promise<Services> {
     database: await openBrowserDatabase(),
     fileStorage: createBrowserFileStorage(),
     mediaPicker: createBrowserMediaPicker(),
+    notifier: createBrowserNotifier(),
     openSettings,
     DatePicker: BrowserDatePicker,
     PdfView: BrowserPdfView,

@@ -13,6 +13,7 @@ import { addYears } from 'date-fns/addYears';
 import { buildAgendaEvent, MINUTE_MS } from '../support/agendaBuilders';
 import { captureScreen } from '../support/captureScreen';
 import { openCommunitySection } from '../support/communityNavigation';
+import { openUnsyncedDevice } from '../support/openUnsyncedDevice';
 
 async function openAgenda(openDevice: OpenDevice): Promise<Device> {
   const account = await createAccount();
@@ -93,6 +94,29 @@ test('empty agenda', async ({ openDevice }) => {
   await expect(device.page.getByRole('button', { name: 'Next month' })).toBeHidden();
   await expect(device.page.getByText('Nothing planned yet')).toBeVisible();
   await captureScreen(device.page, 'agenda-empty');
+});
+
+test('agenda before the first sync', async ({ openDevice }) => {
+  const account = await createAccount();
+  await createChild(account);
+  const device = await openUnsyncedDevice(openDevice, account, 'events');
+  await openCommunitySection(device.page, 'Agenda');
+  await expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(device.page, 'agenda-loading');
+
+  await device.goOffline();
+  await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(device.page, 'agenda-error');
+});
+
+test('notifications denied', async ({ openDevice }) => {
+  const { page } = await openAgenda(openDevice);
+  await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
+
+  await pressButton(page, 'Remind me of Live Q&A: first floats');
+
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await captureScreen(page, 'agenda-notifications-denied', { allSizes: true });
 });
 
 test('agenda editor', async ({ openDevice }) => {

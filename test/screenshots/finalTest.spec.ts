@@ -18,6 +18,7 @@ import {
   submitForReview,
 } from '../support/finalTestActions';
 import { deleteSubmissions, writeSubmission } from '../support/finalTestData';
+import { openUnsyncedDevice } from '../support/openUnsyncedDevice';
 
 const LONG_NAME = 'Maximiliana Wilhelmina van der Westhuize';
 const RIGHT_TO_LEFT_NAME = 'ليلى عبد الرحمن';
@@ -57,6 +58,18 @@ test('draft', async ({ openDevice }) => {
   await device.goOffline();
   await expect(getButton(page, 'Submit for review')).toBeVisible();
   await captureScreen(page, 'final-test-offline');
+});
+
+test('final test before the first sync', async ({ openDevice }) => {
+  await createChild(account);
+  const device = await openUnsyncedDevice(openDevice, account, 'testSubmissions');
+  await openFromMore(device.page, 'Final test');
+  await expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(device.page, 'final-test-loading');
+
+  await device.goOffline();
+  await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(device.page, 'final-test-error');
 });
 
 test('in review, with a right-to-left name', async ({ openDevice }) => {

@@ -6,6 +6,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { resolveWorkshop } from '../../functions/src/workshops/resolveWorkshop';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, openFromMore, openStaffSection } from '../support/finalTestActions';
+import { openUnsyncedDevice } from '../support/openUnsyncedDevice';
 import { buildWorkshop } from '../support/workshopBuilders';
 import {
   createTicket,
@@ -75,6 +76,19 @@ test('locked, past and unpublished tickets, offline', async ({ openDevice }) => 
   await expect(device.page.getByText('Winter dip')).toBeVisible();
   await device.goOffline();
   await captureScreen(device.page, 'workshops-locked-offline');
+});
+
+test('tickets before the first sync', async ({ openDevice }) => {
+  const account = await createAccount();
+  await createChild(account);
+  const device = await openUnsyncedDevice(openDevice, account, 'tickets');
+  await openFromMore(device.page, 'Workshops');
+  await expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(device.page, 'workshops-loading');
+
+  await device.goOffline();
+  await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(device.page, 'workshops-error');
 });
 
 test('slot assignment', async ({ openDevice }) => {

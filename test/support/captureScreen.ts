@@ -1,9 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findSmallTargets } from './findSmallTargets';
+import { scaleText } from './scaleText';
+import { setColorScheme } from './setColorScheme';
 import { VIEWPORTS } from './viewports';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const TRANSITION_DURATION_MS = 400;
+const LARGE_TEXT_SCALE = 2;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
@@ -25,19 +29,23 @@ async function checkAccessibility(page: Page, screenName: string): Promise<void>
 }
 
 /**
- * Saves `<name>-light.png` and `<name>-dark.png` at phone size and checks both with axe.
- * `allSizes` adds `<name>-small.png` and `<name>-tablet.png`.
+ * Saves `<name>-light.png` and `<name>-dark.png` at phone size, checks both with axe and checks target sizes.
+ * `allSizes` adds `<name>-large-text.png`, `<name>-small.png` and `<name>-tablet.png`.
  */
 export async function captureScreen(page: Page, name: string, { allSizes = false } = {}): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
   await page.mouse.move(0, 0);
   await page.setViewportSize(VIEWPORTS.phone);
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await saveScreenshot(page, `${name}-${colorScheme}`);
     await checkAccessibility(page, `${name}-${colorScheme}`);
   }
+  expect.soft(await findSmallTargets(page), `targets under 48×48 on ${name}`).toEqual([]);
   if (allSizes) {
+    const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+    await saveScreenshot(page, `${name}-large-text`);
+    await restoreText();
     await page.setViewportSize(VIEWPORTS.smallPhone);
     await saveScreenshot(page, `${name}-small`);
     await page.setViewportSize(VIEWPORTS.tablet);

@@ -41,7 +41,7 @@ export function AgendaCalendar(selection: CalendarSelection): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(selection.selectedDay ?? selection.now));
 
   return (
-    <Card padding="sm">
+    <Card padding="xs">
       <Row>
         <Text role="heading" variant="subheading" style={styles.title}>
           {format(month, 'MMMM yyyy')}
@@ -65,6 +65,7 @@ export function AgendaCalendar(selection: CalendarSelection): ReactElement {
           firstDay={MONDAY}
           hideExtraDays
           theme={CALENDAR_THEME}
+          style={styles.calendar}
           customHeader={WeekdayNames}
           dayComponent={CalendarDay}
         />
@@ -73,4 +74,9 @@ export function AgendaCalendar(selection: CalendarSelection): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, title: { flex: 1, paddingLeft: spacing.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  title: { flex: 1, paddingLeft: spacing.lg },
+  // Removes the library's padding, so that the days get the card's whole width.
+  calendar: { paddingLeft: 0, paddingRight: 0, paddingBottom: spacing.xs },
+});

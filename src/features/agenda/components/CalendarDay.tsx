@@ -68,7 +68,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Seven columns of 48 points do not fit a phone, so a day fills its column instead.
+  // Seven columns of 48 points need a screen 386 points wide. On a narrower one, a day fills its column.
   day: { minWidth: 0, alignSelf: 'stretch', alignItems: 'center', gap: 2 },
   circle: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   today: { borderWidth: 2, borderColor: colors.primary },
