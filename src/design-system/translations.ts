@@ -16,9 +16,9 @@ export const commonTranslations = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   characterCount: '{{length}}/{{limit}}',
-  offline: "You're offline. Progress is saved.",
+  offline: 'You’re offline. Progress is saved.',
   needsConnection: 'Needs connection',
-  errorTitle: "That didn't load",
+  errorTitle: 'That didn’t load',
   errorMessage: 'Check your connection and try again.',
   discard: {
     title: 'Discard your changes?',

@@ -301,7 +301,7 @@ describe('staff', () => {
     await pressButton(/Sanne: Message 1/);
     await pressButton('Close conversation');
 
-    await pressButton('Close');
+    await pressButton('Close it');
 
     await waitFor(() => expect(app.server.get(getThreadPath(OTHER_KEY))).toMatchObject({ status: 'closed' }));
   });

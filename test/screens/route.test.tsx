@@ -36,6 +36,30 @@ test('expands a finished course on a press', async () => {
   expect(screen.getByLabelText('Face in, Done · 3:00')).toBeOnTheScreen();
 });
 
+test('opens the next stage from a complete stage', async () => {
+  await renderRoute({ doneLessonIds: BATH_LESSON_IDS });
+  fireEvent.press(screen.getByLabelText('Stage 1, Water confidence'));
+
+  fireEvent.press(screen.getByText('Go to the next stage'));
+
+  expect(screen.getByLabelText('Stage 2, Self-reliance')).toBeSelected();
+});
+
+test('opens the final test from the complete last stage', async () => {
+  await renderRoute({ doneLessonIds: buildCatalog().lessons.map((lesson) => lesson.id) });
+  fireEvent.press(screen.getByLabelText('Stage 2, Self-reliance'));
+
+  fireEvent.press(screen.getByText('Open the final test'));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('FinalTest');
+});
+
+test('offers no next stage while a lesson is not done', async () => {
+  await renderRoute({ doneLessonIds: ['safe-start'] });
+
+  expect(screen.queryByText('Stage complete')).toBeNull();
+});
+
 test('marks a bought course as owned', async () => {
   await renderRoute({}, { entitlements: [buildCourseEntitlement('bath')] });
 

@@ -93,7 +93,7 @@ test('staff inbox and thread', async ({ openDevice }) => {
   await captureScreen(page, 'coaching-staff-thread', { allSizes: true });
   await page.getByRole('button', { name: 'Close conversation' }).click();
   await captureScreen(page, 'coaching-staff-close');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Keep it open' }).click();
 
   await deleteDocuments(documents);
   await expect(page.getByText('This conversation was deleted')).toBeVisible();

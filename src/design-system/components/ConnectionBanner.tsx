@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
-import { createThemedStyles, sizes, spacing } from '../tokens';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles, sizes, spacing } from '../tokens';
 
 /** Extends under the status bar. Mount it only while the device is offline. */
 export function ConnectionBanner(): ReactElement {
@@ -21,7 +21,12 @@ export function ConnectionBanner(): ReactElement {
       style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}
     >
       <Icon icon={WifiOff} color="warning" size={16} strokeWidth={2.4} />
-      <Text variant="label" color="warning" style={styles.message}>
+      <Text
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {t('common.offline')}
       </Text>
     </View>

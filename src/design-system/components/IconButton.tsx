@@ -13,6 +13,7 @@ interface IconButtonProps {
   /** Overrides the variant's icon colour. */
   color?: ColorName;
   size?: number;
+  isIconFilled?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,6 +25,7 @@ export function IconButton({
   variant = 'surface',
   color,
   size = sizes.touchTarget,
+  isIconFilled = false,
   isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
@@ -43,7 +45,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon icon={icon} color={color ?? foreground} strokeWidth={2.2} />
+      <Icon icon={icon} color={color ?? foreground} strokeWidth={2.2} isFilled={isIconFilled} />
     </Pressable>
   );
 }

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { createThemedStyles, MAX_FONT_SCALE, spacing, typography, useTheme } from '../tokens';
+import { createThemedStyles, MAX_FONT_SCALE, spacing, typography, useIsLargeText, useTheme } from '../tokens';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 
 const CONTROL_HEIGHT = 52;
 const TEXT_INSET = 13;
 const MAX_VISIBLE_LINE_COUNT = 5;
+const LARGE_TEXT_MAX_VISIBLE_LINE_COUNT = 3;
 /** Makes a trailing line break count as a line. */
 const ZERO_WIDTH_SPACE = '\u200B';
 
@@ -45,6 +46,7 @@ export function MessageComposer({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const maxLineCount = useIsLargeText() ? LARGE_TEXT_MAX_VISIBLE_LINE_COUNT : MAX_VISIBLE_LINE_COUNT;
 
   return (
     <Stack gap="sm">
@@ -57,7 +59,7 @@ export function MessageComposer({
             <Text
               aria-hidden
               color="textSecondary"
-              numberOfLines={value ? MAX_VISIBLE_LINE_COUNT : 1}
+              numberOfLines={value ? maxLineCount : 1}
               style={value ? styles.invisible : null}
             >
               {value ? `${value}${ZERO_WIDTH_SPACE}` : placeholder}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { sizes, spacing } from '../tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../tokens';
 import { IconButton } from './IconButton';
 
 export interface NavigationHeaderProps {
@@ -37,6 +37,7 @@ export function NavigationHeader({
             variant="title"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.largeTitle}
           >
             {title}
@@ -57,12 +58,24 @@ export function NavigationHeader({
       <BackButton onBack={onBack} />
       <Stack flex={1}>
         {headerContent ?? (
-          <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle ? (
-          <Text variant="small" color="textSecondary" align="center" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -6,12 +6,12 @@ import { Icon } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { createThemedStyles, radii, spacing } from '../tokens';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../tokens';
 
 interface RadioCardProps {
   title: string;
   description?: string;
-  /** A bundled illustration. It moves the radio indicator to the right. */
+  /** A bundled illustration. It moves the radio indicator to the right, and is hidden with large text. */
   image?: number;
   badge?: ReactNode;
   trailing?: ReactNode;
@@ -29,7 +29,8 @@ export function RadioCard({
   onPress,
 }: RadioCardProps): ReactElement {
   const styles = useStyles();
-  const hasImage = image !== undefined;
+  const isLargeText = useIsLargeText();
+  const hasImage = image !== undefined && !isLargeText;
   const indicator = (
     <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
       {isSelected && <Icon icon={Check} color="onPrimary" size={16} strokeWidth={3} />}
@@ -44,8 +45,8 @@ export function RadioCard({
       style={[styles.card, hasImage && styles.imageCard, isSelected && styles.selectedCard]}
     >
       {hasImage ? <Image source={image} accessibilityLabel="" style={styles.image} /> : indicator}
-      <Stack flex={1}>
-        <Row gap="sm" wrap>
+      <Stack flex={1} gap={badge ? 'xs' : undefined}>
+        <Row wrap style={styles.titleRow}>
           <Text variant="subheading" style={styles.title}>
             {title}
           </Text>
@@ -79,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, elevation, isDark }) => ({
   imageCard: { paddingVertical: 7, paddingLeft: 7, paddingRight: spacing.md },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   image: { width: '40%', maxWidth: 136, height: 84, borderRadius: 16 },
+  titleRow: { columnGap: spacing.sm, rowGap: spacing.xs },
   title: { flexShrink: 1 },
   indicator: {
     width: 26,

@@ -21,14 +21,15 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [segmentOffsets, setSegmentOffsets] = useState<Partial<Record<Value, number>>>({});
+  const [trackWidth, setTrackWidth] = useState(0);
   const selectedOffset = segmentOffsets[value] ?? 0;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_SEGMENT_INSET, 0) });
-  }, [selectedOffset]);
+  }, [selectedOffset, trackWidth]);
 
   return (
-    <View style={styles.track}>
+    <View style={styles.track} onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -62,10 +63,14 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, elevation }) => ({
+const useStyles = createThemedStyles(({ colors, elevation, isDark }) => ({
   track: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   segments: { flexGrow: 1, paddingHorizontal: spacing.xs },
   segment: { flexGrow: 1, paddingVertical: spacing.xs },
   pill: { minHeight: 40, justifyContent: 'center', paddingHorizontal: 14, borderRadius: radii.pill },
-  selectedPill: { ...elevation.control, borderWidth: 0, backgroundColor: colors.surface },
+  selectedPill: {
+    ...elevation.control,
+    borderWidth: 0,
+    backgroundColor: isDark ? colors.background : colors.surface,
+  },
 }));

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { IconComponent } from '../primitives/Icon';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import type { Tone } from '../tokens';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+
+const MIN_CARD_WIDTH = 156;
 
 interface ShortcutCardProps {
   title: string;
@@ -16,8 +18,15 @@ interface ShortcutCardProps {
 }
 
 export function ShortcutCard({ title, subtitle, icon, tone, onPress }: ShortcutCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <Card padding="md" radius="row" onPress={onPress} style={styles.card}>
+    <Card
+      padding="md"
+      radius="row"
+      onPress={onPress}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+    >
       <IconTile icon={icon} tone={tone} />
       <Stack flex={1}>
         <Text variant="rowTitle">{title}</Text>
@@ -30,5 +39,5 @@ export function ShortcutCard({ title, subtitle, icon, tone, onPress }: ShortcutC
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 156, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  card: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

@@ -1,7 +1,7 @@
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 
 export const fontAssets = { Nunito_600SemiBold, Nunito_700Bold, Nunito_800ExtraBold };
 
@@ -13,6 +13,16 @@ export const fontFamilies = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+
+/** For text in a pinned bar or a tile, where a larger size would displace the content. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
+
+const LARGE_TEXT_MIN_FONT_SCALE = 1.5;
+
+/** True when text is so large that a row must drop its decoration or stack its content. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
+}
 
 const { semiBold, bold, extraBold } = fontFamilies;
 

@@ -30,6 +30,7 @@ export const coachingTranslations = {
     loadEarlierFailed: 'We couldn’t load them. Check your connection.',
     goneTitle: 'This conversation was deleted',
     goneMessage: 'The child’s details were removed, and the messages with them.',
+    goneAction: 'Go back',
   },
   message: {
     sent: 'Sent · {{time}}',
@@ -63,6 +64,8 @@ export const coachingTranslations = {
     close: 'Close conversation',
     closeTitle: 'Close this conversation?',
     closeMessage: 'It leaves the inbox until {{name}} writes again.',
+    closeConfirm: 'Close it',
+    closeCancel: 'Keep it open',
     closed: 'Closed until someone writes again.',
     closeDone: 'Conversation closed.',
     threadChanged: 'A new message just arrived. Read it before you close the conversation.',

@@ -121,6 +121,11 @@ function buildCourseItems(course: Course, state: RouteState, isLastCourse: boole
   ];
 }
 
+export function isStageComplete(items: RouteItem[]): boolean {
+  const headings = items.filter((item) => item.kind !== 'lesson');
+  return headings.length > 0 && headings.every((item) => item.kind === 'course' && item.isFinished);
+}
+
 /** Flattens a stage's courses and lessons into the rows of one virtualized list. */
 export function buildRouteItems(stageId: string, state: RouteState): RouteItem[] {
   const courses = state.catalog.courses.filter((course) => course.stageId === stageId);

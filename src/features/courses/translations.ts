@@ -15,6 +15,12 @@ export const coursesTranslations = {
   },
   subscribeOrBuy: 'Subscribe or buy',
   subscribeOrBuyCourse: 'Subscribe or buy {{title}}',
+  stageComplete: {
+    title: 'Stage complete',
+    message: 'Every lesson here is done. Tap a course to watch one again.',
+    nextStage: 'Go to the next stage',
+    finalTest: 'Open the final test',
+  },
   emptyTitle: 'No lessons here yet',
   emptyMessage: 'The instructor hasn’t added lessons to this stage. Try another stage for now.',
 } as const;

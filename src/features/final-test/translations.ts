@@ -64,7 +64,8 @@ export const finalTestTranslations = {
     confirm: 'Confirm and send',
     required: 'Enter the name to print.',
     tooLong: 'Use at most {{limit}} characters.',
-    unsupported: 'Please enter another spelling. We’re sorry, our lettering doesn’t have: {{characters}}',
+    unsupported:
+      'Please enter another spelling. We’re sorry, we can’t print these letters yet: {{characters}}',
   },
   diploma: {
     title: '{{name}} passed!',

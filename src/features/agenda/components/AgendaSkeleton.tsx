@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { listContentStyle, SkeletonList } from '@/design-system';
+import { listContentStyle, sizes, SkeletonList } from '@/design-system';
+
+const CALENDAR_HEIGHT = 316;
 
 export function AgendaSkeleton(): ReactElement {
   return (
     <View style={listContentStyle}>
-      <SkeletonList rowCount={5} />
+      <SkeletonList rowCount={1} rowHeight={sizes.touchTarget} />
+      <SkeletonList rowCount={1} rowHeight={CALENDAR_HEIGHT} />
+      <SkeletonList rowCount={2} />
     </View>
   );
 }

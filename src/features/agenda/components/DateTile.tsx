@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text, toneColors, useTheme, type Tone } from '@/design-system';
+import { COMPACT_MAX_FONT_SCALE, spacing, Text, toneColors, useTheme, type Tone } from '@/design-system';
 import { formatDay } from '../formatEventTime';
 
 export function DateTile({ time, tone }: { time: number; tone: Tone }): ReactElement {
@@ -15,10 +15,10 @@ export function DateTile({ time, tone }: { time: number; tone: Tone }): ReactEle
       aria-label={formatDay(time)}
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
-      <Text variant="overline" color={foreground}>
+      <Text variant="overline" color={foreground} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {format(time, 'EEE')}
       </Text>
-      <Text variant="heading" style={styles.day}>
+      <Text variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.day}>
         {format(time, 'd')}
       </Text>
     </View>

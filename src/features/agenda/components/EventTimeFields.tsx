@@ -2,10 +2,14 @@ import type { EventDetails } from '@domain/agenda';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FieldError, Row, Stack, Text } from '@/design-system';
 import { DateField } from '@/services/date-picker/DateField';
 import { translateFormError } from '../translateFormError';
+
+/** At font scale 1. The time wraps below the date where both do not fit. */
+const MIN_DATE_WIDTH = 210;
+const MIN_TIME_WIDTH = 120;
 
 interface InstantFieldsProps {
   dateLabel: string;
@@ -22,15 +26,16 @@ function InstantFields({
   schemaMessage,
   onChange,
 }: InstantFieldsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const fieldProps = { value: new Date(value), onChange: (date: Date) => onChange(date.getTime()) };
 
   return (
     <Stack gap="xs">
       <Row gap="sm" align="flex-start" wrap>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}>
           <DateField label={dateLabel} {...fieldProps} />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}>
           <DateField mode="time" label={timeLabel} {...fieldProps} />
         </View>
       </Row>
@@ -73,8 +78,3 @@ export function EventTimeFields({ control }: { control: Control<EventDetails> })
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 210 },
-  time: { flexGrow: 1, flexBasis: 120 },
-});

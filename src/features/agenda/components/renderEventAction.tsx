@@ -32,6 +32,7 @@ function WatchButton({ event }: { event: AgendaEvent }): ReactElement {
   return (
     <IconButton
       icon={Play}
+      isIconFilled
       variant="accent"
       label={t('agenda.live.watchEvent', { title: event.title })}
       onPress={() => navigation.navigate('LiveStream', { eventId: event.id })}

@@ -53,6 +53,7 @@ function EventDetail({ event }: { event: AgendaEvent }): ReactElement {
       <Image
         source={EVENT_APPEARANCES[event.type].illustration}
         accessibilityLabel=""
+        contentPosition="top"
         style={styles.illustration}
       />
       {isOpenChallenge && hasJoined && (

@@ -15,6 +15,7 @@ import {
   spacing,
   Stack,
   Text,
+  useIsLargeText,
 } from '@/design-system';
 import { useAppNavigation } from '@/features/routes';
 import { useSession } from '@/services/session';
@@ -29,13 +30,14 @@ interface ChildSwitcherProps {
 
 export function ChildSwitcher({ isAgeHidden = false, isDisabled = false }: ChildSwitcherProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const session = useSession();
   const children = useChildren();
   const selectedChild = useSelectedChild();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const age = isAgeHidden ? null : formatChildAge(selectedChild.birthDate);
+  const age = isAgeHidden || isLargeText ? null : formatChildAge(selectedChild.birthDate);
 
   function createSheetAction(runAction: () => void): () => void {
     return () => {

@@ -33,7 +33,6 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
   return (
     <Screen
       title={t(childId ? 'children.editTitle' : 'children.add')}
-      footerVariant="plain"
       footer={
         <Button
           label={t('common.save')}

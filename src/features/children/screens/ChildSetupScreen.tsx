@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, illustrations, Row, Screen, spacing, Stack, Text } from '@/design-system';
+import {
+  Avatar,
+  Button,
+  illustrations,
+  Row,
+  Screen,
+  spacing,
+  Stack,
+  Text,
+  useIsLargeText,
+} from '@/design-system';
 import { useIsStaff } from '@/features/profile';
 import { useAppNavigation } from '@/features/routes';
 import { useSession } from '@/services/session';
@@ -13,6 +23,7 @@ import { useChildForm } from '../hooks/useChildForm';
 /** The navigator replaces this screen with Home as soon as the account has a child. */
 export function ChildSetupScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useAppNavigation();
   const session = useSession();
   const isStaff = useIsStaff();
@@ -37,7 +48,7 @@ export function ChildSetupScreen(): ReactElement {
           </Text>
           <Text color="textSecondary">{t('children.setup.subtitle')}</Text>
         </Stack>
-        <Avatar name="" image={illustrations.childAvatar} size={88} />
+        {!isLargeText && <Avatar name="" image={illustrations.childAvatar} size={88} />}
       </Row>
       <ChildFields control={control} />
       <Row justify="center" wrap>

@@ -32,7 +32,8 @@ export function CloseThreadButton({ thread }: { thread: CoachThread }): ReactEle
         isLoading={closeThread.isPending}
         title={t('coaching.staff.closeTitle')}
         message={t('coaching.staff.closeMessage', { name: family.parentName })}
-        confirmLabel={t('common.close')}
+        confirmLabel={t('coaching.staff.closeConfirm')}
+        cancelLabel={t('coaching.staff.closeCancel')}
         onConfirm={() => request && closeThread.mutate(request)}
         onCancel={() => setRequest(null)}
       />

@@ -68,7 +68,7 @@ export function CoachingInboxPane(): ReactElement {
       onEndReached={inbox.fetchNextPage}
       contentContainerStyle={listContentStyle}
       ListHeaderComponent={
-        <Stack gap="xs">
+        <Stack gap="md">
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Icon, Row, Stack, Text } from '@/design-system';
+import { Avatar, Card, Icon, Row, Stack, Text, useIsLargeText } from '@/design-system';
 
 interface ThreadCardProps {
   childName: string;
@@ -21,9 +21,11 @@ export function ThreadCard({
   details,
   onPress,
 }: ThreadCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card radius="row" gap="md" onPress={onPress} style={styles.card}>
-      <Avatar name={childName} size={48} />
+      {!isLargeText && <Avatar name={childName} size={48} />}
       <Stack flex={1} gap="xs">
         <Text variant="subheading" numberOfLines={2}>
           {title}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Avatar, Row, Stack, Text } from '@/design-system';
+import { Avatar, COMPACT_MAX_FONT_SCALE, Row, Stack, Text } from '@/design-system';
 
 interface ThreadHeaderProps {
   avatarName: string;
@@ -13,10 +13,20 @@ export function ThreadHeader({ avatarName, avatarImage, title, subtitle }: Threa
     <Row gap="md">
       <Avatar name={avatarName} image={avatarImage} />
       <Stack flex={1}>
-        <Text role="heading" variant="subheading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="small"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       </Stack>

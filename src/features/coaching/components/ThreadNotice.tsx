@@ -1,5 +1,14 @@
 import type { ReactElement } from 'react';
-import { createThemedStyles, Icon, radii, Row, spacing, Text, type IconComponent } from '@/design-system';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  Icon,
+  radii,
+  Row,
+  spacing,
+  Text,
+  type IconComponent,
+} from '@/design-system';
 
 export function ThreadNotice({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   const styles = useStyles();
@@ -7,7 +16,12 @@ export function ThreadNotice({ icon, text }: { icon: IconComponent; text: string
   return (
     <Row gap="sm" justify="center" style={styles.notice}>
       <Icon icon={icon} color="textSecondary" size={16} />
-      <Text variant="small" color="textSecondary" style={styles.text}>
+      <Text
+        variant="small"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Row>

@@ -19,6 +19,7 @@ import {
   spacing,
   Stack,
   Text,
+  useIsLargeText,
 } from '@/design-system';
 import { useEntitlements } from '@/features/catalog';
 import { CourseDownloadButton } from '@/features/downloads';
@@ -37,8 +38,10 @@ interface CourseHeaderProps {
 export function CourseHeader({ item, progress, onToggle }: CourseHeaderProps): ReactElement {
   const { course, courseNumber, lessons, doneCount, isFinished, isExpanded, startLink } = item;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const isOwned = isCourseOwned(useEntitlements(), course.id);
+  const ownedBadge = isOwned && <Badge label={t('courses.owned')} icon={Check} />;
 
   const summary = (
     <>
@@ -50,8 +53,9 @@ export function CourseHeader({ item, progress, onToggle }: CourseHeaderProps): R
         <Text variant="small" color="onChainBackground">
           {t('courses.courseProgress', { number: courseNumber, doneCount, lessonCount: lessons.length })}
         </Text>
+        {isLargeText && ownedBadge}
       </Stack>
-      {isOwned && <Badge label={t('courses.owned')} icon={Check} />}
+      {!isLargeText && ownedBadge}
     </>
   );
 

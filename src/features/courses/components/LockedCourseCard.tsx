@@ -14,6 +14,7 @@ import {
   spacing,
   Stack,
   Text,
+  useIsLargeText,
 } from '@/design-system';
 import { LessonCover } from '@/features/catalog';
 import { useAppNavigation } from '@/features/routes';
@@ -25,6 +26,7 @@ export function LockedCourseCard({
   item: LockedCourseItem;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const courseName = t('courses.courseName', { number: courseNumber, title: course.title });
@@ -37,12 +39,14 @@ export function LockedCourseCard({
         onPress={() => navigation.navigate('Lesson', { lessonId: firstLesson.id })}
         style={styles.lesson}
       >
-        <View>
-          <LessonCover lesson={firstLesson} style={styles.cover} />
-          <View style={styles.lock}>
-            <Icon icon={Lock} size={15} strokeWidth={2.4} />
+        {!isLargeText && (
+          <View>
+            <LessonCover lesson={firstLesson} style={styles.cover} />
+            <View style={styles.lock}>
+              <Icon icon={Lock} size={15} strokeWidth={2.4} />
+            </View>
           </View>
-        </View>
+        )}
         <Stack flex={1}>
           <Text variant="overline" color="textSecondary">
             {courseName}

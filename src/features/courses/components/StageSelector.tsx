@@ -1,6 +1,6 @@
 import type { Stage } from '@domain/catalog';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
@@ -18,6 +18,7 @@ import {
 const STAGE_ILLUSTRATIONS = [illustrations.bath, illustrations.pool, illustrations.sea];
 /** Fits the longest word of a stage title at font scale 1. Narrower screens scroll. */
 const MIN_CARD_WIDTH = 106;
+const NUMBER_SIZE = 20;
 
 interface StageSelectorProps {
   stages: Stage[];
@@ -29,13 +30,24 @@ export function StageSelector({ stages, selectedStageId, onSelect }: StageSelect
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const cardWidth = MIN_CARD_WIDTH * fontScale;
+  const selectedIndex = stages.findIndex((stage) => stage.id === selectedStageId);
+  const selectedCenter = sizes.screenPadding + selectedIndex * (cardWidth + spacing.sm) + cardWidth / 2;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(selectedCenter - visibleWidth / 2, 0), animated: false });
+  }, [selectedCenter, visibleWidth]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       aria-label={t('courses.stages')}
       showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
       style={styles.selector}
       contentContainerStyle={styles.cards}
     >
@@ -48,7 +60,7 @@ export function StageSelector({ stages, selectedStageId, onSelect }: StageSelect
             aria-selected={isSelected}
             aria-label={t('courses.stageName', { number: index + 1, title: stage.title })}
             onPress={() => onSelect(stage.id)}
-            style={[styles.card, { width: MIN_CARD_WIDTH * fontScale }, isSelected && styles.selectedCard]}
+            style={[styles.card, { width: cardWidth }, isSelected && styles.selectedCard]}
           >
             <Image
               source={STAGE_ILLUSTRATIONS[index % STAGE_ILLUSTRATIONS.length]}
@@ -56,7 +68,13 @@ export function StageSelector({ stages, selectedStageId, onSelect }: StageSelect
               style={styles.image}
             />
             <Row style={styles.caption}>
-              <View style={[styles.number, isSelected && styles.selectedNumber]}>
+              <View
+                style={[
+                  styles.number,
+                  { minWidth: NUMBER_SIZE * fontScale },
+                  isSelected && styles.selectedNumber,
+                ]}
+              >
                 <Text
                   variant="caption"
                   color={isSelected ? 'onPrimary' : 'textSecondary'}
@@ -100,7 +118,6 @@ const useStyles = createThemedStyles(({ colors, elevation, isDark }) => ({
   image: { aspectRatio: 1.62, borderRadius: 15 },
   caption: { flexGrow: 1, minHeight: 42, gap: 5, paddingHorizontal: 3, paddingVertical: spacing.xs },
   number: {
-    minWidth: 20,
     paddingVertical: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,

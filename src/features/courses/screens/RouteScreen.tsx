@@ -10,8 +10,9 @@ import { CourseHeader } from '../components/CourseHeader';
 import { CurrentLessonNode } from '../components/CurrentLessonNode';
 import { LessonNode } from '../components/LessonNode';
 import { LockedCourseCard } from '../components/LockedCourseCard';
+import { StageCompleteState } from '../components/StageCompleteState';
 import { StageSelector } from '../components/StageSelector';
-import { buildRouteItems, type RouteItem } from '../routeItems';
+import { buildRouteItems, isStageComplete, type RouteItem } from '../routeItems';
 
 const INITIAL_ROW_COUNT = 10;
 const RENDERED_SCREEN_COUNT = 5;
@@ -50,6 +51,8 @@ function RouteList({ childId }: { childId: string }): ReactElement {
     currentLessonId: target?.lesson.id ?? null,
     expandedCourseIds,
   };
+  const items = stageId === undefined ? [] : buildRouteItems(stageId, routeState);
+  const nextStage = catalog.stages[catalog.stages.findIndex((stage) => stage.id === stageId) + 1];
 
   function toggleCourse(courseId: string): void {
     setExpandedCourseIds((ids) =>
@@ -68,7 +71,7 @@ function RouteList({ childId }: { childId: string }): ReactElement {
 
   return (
     <FlatList
-      data={stageId === undefined ? [] : buildRouteItems(stageId, routeState)}
+      data={items}
       renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
@@ -77,6 +80,12 @@ function RouteList({ childId }: { childId: string }): ReactElement {
         <StageSelector stages={catalog.stages} selectedStageId={stageId} onSelect={setChosenStageId} />
       }
       ListEmptyComponent={<EmptyState title={t('courses.emptyTitle')} message={t('courses.emptyMessage')} />}
+      ListFooterComponent={
+        isStageComplete(items) ? (
+          <StageCompleteState nextStage={nextStage} onSelectStage={setChosenStageId} />
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
     />
   );
 }
@@ -84,4 +93,5 @@ function RouteList({ childId }: { childId: string }): ReactElement {
 const styles = StyleSheet.create({
   // Rows touch, so that the path is continuous.
   content: { ...listContentStyle, gap: 0, paddingTop: 0 },
+  footer: { flexGrow: 1 },
 });

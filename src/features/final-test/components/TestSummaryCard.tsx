@@ -2,12 +2,13 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, ProgressBar, Row, Stack, Stamp, Text } from '@/design-system';
+import { Card, ProgressBar, Row, Stack, Stamp, Text, useIsLargeText } from '@/design-system';
 import type { FinalTest } from '../hooks/useFinalTest';
 import { StatusBadge } from './StatusBadge';
 
 export function TestSummaryCard({ test, name }: { test: FinalTest; name: string }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { status, exercises, clips, missingExercises } = test;
 
   function getSummary(): { title: string; message: string } {
@@ -30,7 +31,7 @@ export function TestSummaryCard({ test, name }: { test: FinalTest; name: string 
   return (
     <Card>
       <Row gap="md">
-        <Stamp icon={Award} size={64} />
+        {!isLargeText && <Stamp icon={Award} size={64} />}
         <Stack flex={1} gap="sm" accessible aria-live="polite">
           <Row gap="xs" justify="space-between" wrap>
             <Text variant="subheading">{title}</Text>

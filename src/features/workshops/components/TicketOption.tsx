@@ -3,7 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, createThemedStyles, Icon, Pressable, radii, spacing, Stack, Text } from '@/design-system';
+import {
+  Badge,
+  createThemedStyles,
+  Icon,
+  Pressable,
+  radii,
+  spacing,
+  Stack,
+  Text,
+  useIsLargeText,
+} from '@/design-system';
 import { formatAgeAndLevel, formatSlot } from '../format';
 
 interface TicketOptionProps {
@@ -18,8 +28,15 @@ export const TicketOption = memo(function TicketOption({
   onToggle,
 }: TicketOptionProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const { id, child, slot } = ticket;
+  const slotBadge = (
+    <Badge
+      tone={slot ? 'success' : 'neutral'}
+      label={slot ? formatSlot(slot) : t('workshops.slots.unassigned')}
+    />
+  );
 
   return (
     <Pressable
@@ -36,13 +53,9 @@ export const TicketOption = memo(function TicketOption({
         <Text variant="small" color="textSecondary">
           {child ? formatAgeAndLevel(child) : t('workshops.slots.ticketId', { id })}
         </Text>
+        {isLargeText && slotBadge}
       </Stack>
-      <View style={styles.slot}>
-        <Badge
-          tone={slot ? 'success' : 'neutral'}
-          label={slot ? formatSlot(slot) : t('workshops.slots.unassigned')}
-        />
-      </View>
+      {!isLargeText && <View style={styles.slot}>{slotBadge}</View>}
     </Pressable>
   );
 });

@@ -4,7 +4,16 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, createThemedStyles, radii, Row, spacing, Stack, Text } from '@/design-system';
+import {
+  Badge,
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  radii,
+  Row,
+  spacing,
+  Stack,
+  Text,
+} from '@/design-system';
 import { formatTimeZoneNote, formatWorkshopStart } from '../format';
 
 interface WorkshopSummaryProps {
@@ -22,10 +31,10 @@ export function WorkshopSummary({ workshop, isOver = false }: WorkshopSummaryPro
   return (
     <Row gap="md" align="flex-start">
       <View aria-hidden style={[styles.dateTile, isOver && styles.pastDateTile]}>
-        <Text variant="overline" color={dateColor}>
+        <Text variant="overline" color={dateColor} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {format(date, 'MMM')}
         </Text>
-        <Text variant="title" color={dateColor}>
+        <Text variant="title" color={dateColor} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {format(date, 'd')}
         </Text>
       </View>
