@@ -2,7 +2,10 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import { createDatabase, type Database } from '@/services/database/createDatabase';
 import { createSqlJsClient } from '../../dev/database/createSqlJsClient';
 
-export async function createMemoryDatabase(): Promise<Database> {
+/** `initialSql` runs before the migrations, to recreate the database of an earlier release. */
+export async function createMemoryDatabase(initialSql = ''): Promise<Database> {
   const sqlJs = await initSqlJs();
-  return createDatabase(createSqlJsClient(new sqlJs.Database()));
+  const sqlite = new sqlJs.Database();
+  sqlite.exec(initialSql);
+  return createDatabase(createSqlJsClient(sqlite));
 }
