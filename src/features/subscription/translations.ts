@@ -24,6 +24,7 @@ export const subscriptionTranslations = {
   purchaseFailed: 'The purchase didn’t go through. Please try again.',
   pendingTitle: 'Payment received',
   pendingMessage: 'Your lessons open as soon as the website confirms it. There’s no need to pay again.',
+  pendingAction: 'Got it',
   activeTitle: 'The whole route is yours',
   planSection: 'Your plan',
   plans: {

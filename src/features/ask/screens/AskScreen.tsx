@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, MessageComposer, Screen } from '@/design-system';
+import { IconButton, MessageComposer, Screen, useIsLargeText } from '@/design-system';
 import { useSelectedChild } from '@/features/children';
 import { useAppNavigation } from '@/features/routes';
 import { useDocuments } from '@/services/store';
@@ -21,6 +21,7 @@ const MAX_PLACEHOLDER_NAME_LENGTH = 8;
 export function AskScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const child = useSelectedChild();
   const visitTime = useVisitTime();
   const composer = useQuestionComposer(child.id);
@@ -36,7 +37,7 @@ export function AskScreen(): ReactElement {
     <Screen
       title={t('ask.title')}
       titleSize="large"
-      subtitle={t('ask.subtitle')}
+      subtitle={isLargeText ? undefined : t('ask.subtitle')}
       headerRight={
         <IconButton
           icon={History}

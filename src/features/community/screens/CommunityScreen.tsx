@@ -3,7 +3,15 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Screen, SegmentedControl, sizes, spacing } from '@/design-system';
+import {
+  Button,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  sizes,
+  spacing,
+  useIsLargeText,
+} from '@/design-system';
 import { AgendaPane } from '@/features/agenda';
 import { PoolMapPane } from '@/features/pools';
 import { useAppNavigation, type TabParamList } from '@/features/routes';
@@ -17,16 +25,20 @@ export function CommunityScreen({
 }: BottomTabScreenProps<TabParamList, 'Community'>): ReactElement {
   const { t } = useTranslation();
   const appNavigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const section = SECTIONS.find((value) => value === route.params?.section) ?? 'feed';
   const options = SECTIONS.map((value) => ({ value, label: t(`community.sections.${value}`) }));
 
-  const postButton = (
+  const openComposer = (): void => appNavigation.navigate('NewPost');
+  const postButton = isLargeText ? (
+    <IconButton icon={PenLine} label={t('community.newPostLabel')} onPress={openComposer} />
+  ) : (
     <Button
       size="medium"
       icon={PenLine}
       label={t('community.newPost')}
       aria-label={t('community.newPostLabel')}
-      onPress={() => appNavigation.navigate('NewPost')}
+      onPress={openComposer}
     />
   );
 

@@ -1,4 +1,4 @@
-import { Screen } from '@/design-system';
+import { COMPACT_MAX_FONT_SCALE, Screen } from '@/design-system';
 import { ChildSwitcher, useSelectedChild } from '@/features/children';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +12,15 @@ const TITLE_WIDTH = 170;
 export function PassportScreen(): ReactElement {
   const { t } = useTranslation();
   const child = useSelectedChild();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth = TITLE_WIDTH * Math.min(Math.max(fontScale, 1), COMPACT_MAX_FONT_SCALE);
 
   return (
     <Screen
       title={t('passport.title')}
       titleSize="large"
       headerRight={
-        <View style={{ maxWidth: width - TITLE_WIDTH }}>
+        <View style={{ maxWidth: width - titleWidth }}>
           <ChildSwitcher isAgeHidden />
         </View>
       }

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Notice, RadioCard, Stack, Text } from '@/design-system';
+import { useAppNavigation } from '@/features/routes';
 import { isConnectionError } from '@/services/backend/BackendError';
 import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
@@ -16,6 +17,7 @@ interface OfferPickerProps {
 export function OfferPicker({ offers, onPurchased }: OfferPickerProps): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
+  const navigation = useAppNavigation();
   const [selectedOfferId, setSelectedOfferId] = useState<Offer['id']>('yearly');
   const selectedOffer = offers.find((offer) => offer.id === selectedOfferId) ?? offers[0];
 
@@ -33,11 +35,14 @@ export function OfferPicker({ offers, onPurchased }: OfferPickerProps): ReactEle
   if (!selectedOffer) return <Notice message={t('subscription.noOffers')} />;
   if (purchaseMutation.data === 'pending') {
     return (
-      <Notice
-        tone="success"
-        title={t('subscription.pendingTitle')}
-        message={t('subscription.pendingMessage')}
-      />
+      <Stack gap="md">
+        <Notice
+          tone="success"
+          title={t('subscription.pendingTitle')}
+          message={t('subscription.pendingMessage')}
+        />
+        <Button label={t('subscription.pendingAction')} onPress={() => navigation.goBack()} />
+      </Stack>
     );
   }
 
