@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getFunctionUrl, getServiceUrl } from '../../dev/settings';
 import { createEmail, waitForResetCode } from '../support/accountData';
 import { captureScreen } from '../support/captureScreen';
+import { acceptSafetyPage, tapContinueCard } from '../support/lessonPage';
 import {
   auth,
   createAccount,
@@ -89,6 +90,27 @@ test('subscription', async ({ openDevice, request }) => {
 
   await clickButton(page, /^Subscribe for/);
   await captureWithText(page, /^Paid until/, 'subscription-active', true);
+});
+
+test('pending payment', async ({ openDevice }) => {
+  const { page } = await openMore(openDevice, { subscription: 'none' });
+  await page.route('**/website/checkout', (route) => route.fulfill({ json: { outcome: 'pending' } }));
+  await clickButton(page, /^Subscription/);
+  await clickButton(page, /^Subscribe for/);
+  await captureWithText(page, 'Payment received', 'subscription-pending');
+});
+
+test('sign-out with unsent changes', async ({ openDevice }) => {
+  const { device, page } = await openMore(openDevice, {});
+  await clickButton(page, 'Back');
+  await device.goOffline();
+  await tapContinueCard(page);
+  await acceptSafetyPage(page);
+  await clickButton(page, /^Mark as done/);
+  await clickButton(page, 'Back');
+  await clickButton(page, 'More');
+  await clickButton(page, 'Sign out');
+  await captureWithText(page, 'Not everything is sent yet', 'sign-out-unsent', true);
 });
 
 test('lapsed subscription', async ({ openDevice }) => {

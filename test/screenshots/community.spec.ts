@@ -82,6 +82,23 @@ test('composer', async ({ openDevice }) => {
   await captureScreen(page, 'community-new-post', { allSizes: true });
 });
 
+test('empty feed', async ({ openDevice }) => {
+  const { page } = await openHome(openDevice);
+  const { docs: visiblePosts } = await firestore.collection('posts').where('hidden', '==', false).get();
+  const setPostsHidden = (hidden: boolean) =>
+    Promise.all(visiblePosts.map(({ ref }) => ref.update({ hidden })));
+
+  // All accounts share the feed, so the posts are hidden only until this page has loaded it.
+  await setPostsHidden(true);
+  try {
+    await openTab(page, 'Community');
+    await expect(page.getByText('Calm waters here')).toBeVisible();
+  } finally {
+    await setPostsHidden(false);
+  }
+  await captureScreen(page, 'community-empty', { allSizes: true });
+});
+
 test('feed loading', async ({ openDevice }) => {
   const device = await openHome(openDevice);
   await device.setBackendLatency(8000);

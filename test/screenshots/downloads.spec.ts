@@ -1,7 +1,7 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { captureScreen } from '../support/captureScreen';
 import { createCertificates, downloadFirstCourse, openDownloads } from '../support/downloadsPage';
-import { createAccount, createChild, expect, firestore, test } from '../support/playwright';
+import { createAccount, createChild, expect, firestore, loadCatalog, test } from '../support/playwright';
 
 test('downloads before anything is saved', async ({ openDevice }) => {
   const account = await createAccount();
@@ -55,4 +55,58 @@ test('downloads with saved files', async ({ openDevice }) => {
   await subscription.update({ expiresAt: Timestamp.fromMillis(1) });
   await expect(page.getByText('Locked', { exact: true }).last()).toBeVisible();
   await captureScreen(page, 'downloads-locked');
+});
+
+test('a locked document', async ({ openDevice }) => {
+  const account = await createAccount({ subscription: 'none' });
+  await createChild(account);
+  const { files, courses } = await loadCatalog();
+  const courseFile = {
+    ...files[0],
+    id: 'course-workbook',
+    title: 'Course workbook',
+    courseId: courses[0].id,
+  };
+  const manifestRef = firestore.doc('catalog/current');
+
+  // The sample content has no file that belongs to a course.
+  await manifestRef.update({ files: FieldValue.arrayUnion(courseFile) });
+  try {
+    const { page } = await openDevice(account);
+    await openDownloads(page);
+    await page.getByRole('button', { name: /^Course workbook/ }).waitFor();
+    await page.goto(`/downloads/${courseFile.id}`);
+    await expect(page.getByText('This is part of a course')).toBeVisible();
+    await captureScreen(page, 'document-locked');
+  } finally {
+    await manifestRef.update({ files: FieldValue.arrayRemove(courseFile) });
+  }
+});
+
+test('an unreadable document', async ({ openDevice }) => {
+  const account = await createAccount();
+  await createChild(account);
+  const { page } = await openDevice(account);
+  // The size stays the same, so the download succeeds and only rendering fails.
+  await page.route(/\/media\/members\/.*\.pdf/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.body()).fill(0) });
+  });
+  await openDownloads(page);
+  await page.getByRole('button', { name: /^Starter workbook/ }).click();
+  await expect(page.getByText('We couldn’t open this file')).toBeVisible();
+  await captureScreen(page, 'document-unreadable');
+});
+
+test('a document that does not exist', async ({ openDevice }) => {
+  const account = await createAccount();
+  await createChild(account);
+  const { page } = await openDevice(account);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await page.goto('/downloads/removed');
+  await expect(page.getByRole('heading', { name: 'Document' })).toBeVisible();
+  await captureScreen(page, 'document-loading');
+
+  await expect(page.getByText('We couldn’t find this file')).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'document-not-found');
 });

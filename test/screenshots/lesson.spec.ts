@@ -18,7 +18,7 @@ test('lesson', async ({ openDevice }) => {
 
   await page.getByRole('button', { name: 'Speed 1×' }).click();
   await captureScreen(page, 'lesson-speed');
-  await page.getByRole('button', { name: /^0.5×/ }).click();
+  await page.getByRole('radio', { name: /^0.5×/ }).click();
 
   await page.getByRole('button', { name: /^Mark as done/ }).click();
   await page.getByText('If it goes wrong').scrollIntoViewIfNeeded();
@@ -48,6 +48,20 @@ test('lesson for a baby with a long name, locked and removed', async ({ openDevi
   await page.goto('/lessons/removed');
   await expect(page.getByText('This lesson has moved on')).toBeVisible();
   await captureScreen(page, 'lesson-removed');
+});
+
+test('unplayable video', async ({ openDevice }) => {
+  const account = await createAccount();
+  await createChild(account);
+  const { page } = await openDevice(account);
+  await page.route(/\.mp4/, (route) =>
+    route.request().resourceType() === 'media' ? route.fulfill({ body: 'not a video' }) : route.fallback(),
+  );
+
+  await tapContinueCard(page);
+  await acceptSafetyPage(page);
+  await expect(page.getByText('The video won’t play')).toBeVisible();
+  await captureScreen(page, 'lesson-unplayable');
 });
 
 test('first sync', async ({ openDevice }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_ADVENTURES, writeAdventures } from '../../dev/seed/passport';
 import { getAdventuresRef } from '../../functions/src/passport/adventureCollections';
 import { captureScreen } from '../support/captureScreen';
+import { openUnsyncedDevice } from '../support/openUnsyncedDevice';
 import { pickFile } from '../support/pickFile';
 import {
   completeLessons,
@@ -98,6 +99,14 @@ test('an empty passport and its first adventure', async ({ openDevice }) => {
   await captureScreen(page, 'adventure-form-errors');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'adventure-form-discard');
+});
+
+test('a passport that is loading', async ({ openDevice }) => {
+  const { account } = await createFamily();
+  const { page } = await openUnsyncedDevice(openDevice, account, 'adventures');
+  await openPassport(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'passport-loading');
 });
 
 test('a passport offline', async ({ openDevice }) => {
