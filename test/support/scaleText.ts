@@ -6,8 +6,9 @@ import type { Page } from '@playwright/test';
  */
 export async function scaleText(page: Page, scale: number): Promise<() => Promise<void>> {
   const originalsHandle = await page.evaluateHandle((factor) => {
-    // react-native-web sets `dir` on every outermost Text and TextInput. Nested text inherits the size.
-    const originals = Array.from(document.querySelectorAll<HTMLElement>('body [dir]'), (element) => ({
+    // react-native-web sets `dir` on every outermost Text and TextInput, and renders nested Text as a span.
+    const textElements = document.querySelectorAll<HTMLElement>('body [dir], body [dir] span');
+    const originals = Array.from(textElements, (element) => ({
       element,
       inlineStyle: { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight },
       fontSize: parseFloat(getComputedStyle(element).fontSize),

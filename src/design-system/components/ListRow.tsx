@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { createThemedStyles, radii, spacing, type Tone } from '../tokens';
+import { createThemedStyles, radii, spacing, useIsLargeText, type Tone } from '../tokens';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -19,9 +19,9 @@ interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon tile, for example with an Avatar. */
   leading?: ReactNode;
-  /** Secondary text on the right. */
+  /** Secondary text on the right, or below the title with large text. */
   value?: string;
-  /** Text of an accent badge on the right. */
+  /** Text of an accent badge, positioned like `value`. */
   badge?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -41,7 +41,24 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isInsideSection = useContext(IsInsideSectionContext);
+  const isLargeText = useIsLargeText();
 
+  const accessories = (
+    <>
+      {value ? (
+        <Text
+          variant="small"
+          color="textSecondary"
+          align={isLargeText ? 'left' : 'right'}
+          numberOfLines={2}
+          style={!isLargeText && styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {badge ? <Badge label={badge} tone="accent" /> : null}
+    </>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -55,13 +72,9 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
+          {isLargeText && accessories}
         </View>
-        {value ? (
-          <Text variant="small" color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
-        {badge ? <Badge label={badge} tone="accent" /> : null}
+        {!isLargeText && accessories}
         {trailing ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" size={20} />)}
       </View>
     </>

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, IconButton, Row, spacing, Stack, Text } from '@/design-system';
+import { Badge, Button, IconButton, Row, spacing, Stack, Text, useIsLargeText } from '@/design-system';
 import { formatDistance } from '../formatDistance';
 import { openDirections } from '../openDirections';
 
@@ -15,12 +15,13 @@ interface SelectedPoolProps {
 
 export function SelectedPool({ pool, onClose }: SelectedPoolProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Stack gap="md" aria-live="polite" style={styles.panel}>
       <Row gap="sm" align="flex-start">
         <Stack flex={1}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isLargeText ? 'rowTitle' : 'heading'}>
             {pool.name}
           </Text>
           {pool.address ? (
