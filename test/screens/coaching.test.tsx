@@ -1,54 +1,14 @@
-import {
-  appendMessage,
-  getMessagesPath,
-  getThreadPath,
-  type CoachMessage,
-  type CoachThread,
-  type MarkThreadReadRequest,
-  type SendMessageRequest,
-  type ThreadKey,
-} from '@domain/coaching';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getMessagesPath, getThreadPath, type CoachMessage, type CoachThread } from '@domain/coaching';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { BackendError } from '@/services/backend/BackendError';
-import type { FakeServer } from '../fakes/FakeServer';
 import { CHILD_ID, USER_ID } from '../support/builders';
-import { buildMessage, buildThreadDocuments, FAMILY_SUMMARY } from '../support/coachingBuilders';
-import { renderApp, type RenderAppOptions, type TestApp } from '../support/renderApp';
+import { buildThreadDocuments } from '../support/coachingBuilders';
+import type { TestApp } from '../support/renderApp';
+import { renderCoaching, storeMessage } from '../support/renderCoaching';
 
 const KEY = { userId: USER_ID, childId: CHILD_ID };
-const OTHER_KEY = { userId: 'omar', childId: 'yara' };
 const ANSWERED_MESSAGES: Partial<CoachMessage>[] = [{}, { senderRole: 'staff', text: 'Try a lower hold.' }];
-
-function storeMessage(server: FakeServer, request: SendMessageRequest, callerId: string): CoachMessage {
-  const path = `${getMessagesPath(request)}/${request.id}`;
-  const thread = server.get<CoachThread>(getThreadPath(request)) ?? undefined;
-  const senderRole = callerId === request.userId ? 'parent' : 'staff';
-  const message = buildMessage(request, (thread?.messageCount ?? 0) + 1, { ...request, senderRole });
-  if (server.get(path)) return server.get<CoachMessage>(path)!;
-  server.set(path, message);
-  server.set(getThreadPath(request), appendMessage(thread, message, FAMILY_SUMMARY));
-  return message;
-}
-
-function renderCoaching(
-  documents: [string, object][] = [],
-  options: RenderAppOptions = {},
-): Promise<TestApp> {
-  return renderApp({
-    ...options,
-    prepare({ server }) {
-      documents.forEach(([path, data]) => server.set(path, data));
-      const updateThread = (key: ThreadKey, fields: Partial<CoachThread>) =>
-        server.set(getThreadPath(key), { ...server.get(getThreadPath(key)), ...fields });
-      server.functions.sendCoachMessage = (request, callerId) => storeMessage(server, request, callerId);
-      server.functions.closeCoachThread = (key) =>
-        updateThread(key, { status: 'closed', updatedAt: Date.now() });
-      server.functions.markCoachThreadRead = ({ readReplyCount }: MarkThreadReadRequest) =>
-        updateThread(KEY, { readReplyCount });
-    },
-  });
-}
 
 async function openThread(messages: Partial<CoachMessage>[] = []): Promise<TestApp> {
   const app = await renderCoaching(messages.length > 0 ? buildThreadDocuments(KEY, messages) : []);
@@ -263,56 +223,5 @@ describe('reading', () => {
     await pressButton('Load earlier messages');
 
     expect(await screen.findByText(/We couldn’t load them/)).toBeOnTheScreen();
-  });
-});
-
-describe('staff', () => {
-  async function openInbox(documents = buildThreadDocuments(OTHER_KEY, [{}])): Promise<TestApp> {
-    const app = await renderCoaching(documents, { profile: { role: 'staff' }, children: [] });
-    await app.navigate('Staff');
-    fireEvent.press(await screen.findByRole('tab', { name: 'Coaching' }));
-    return app;
-  }
-
-  test('see the longest-waiting thread first', async () => {
-    await openInbox([
-      ...buildThreadDocuments({ userId: 'a', childId: 'a' }, [{ text: 'Newer', createdAt: 2000 }]),
-      ...buildThreadDocuments({ userId: 'b', childId: 'b' }, [{ text: 'Older', createdAt: 1000 }]),
-    ]);
-
-    const previews = await screen.findAllByText(/^Sanne: /);
-
-    expect(previews.map((preview) => preview.props.children)).toEqual(['Sanne: Older', 'Sanne: Newer']);
-  });
-
-  test('see a new thread without refreshing', async () => {
-    const app = await openInbox([]);
-    await screen.findByText('All caught up');
-
-    await act(async () =>
-      buildThreadDocuments(OTHER_KEY, [{}]).forEach(([path, data]) => app.server.set(path, data)),
-    );
-
-    expect(await screen.findByText(/ years · 3 of 8 beads$/)).toBeOnTheScreen();
-  });
-
-  test('close a thread', async () => {
-    const app = await openInbox();
-    await pressButton(/Sanne: Message 1/);
-    await pressButton('Close conversation');
-
-    await pressButton('Close it');
-
-    await waitFor(() => expect(app.server.get(getThreadPath(OTHER_KEY))).toMatchObject({ status: 'closed' }));
-  });
-
-  test("keep no family's messages on the device after leaving the thread", async () => {
-    const app = await openInbox();
-    await pressButton(/Sanne: Message 1/);
-    await screen.findByText('Message 1.');
-
-    await pressButton('Back');
-
-    await waitFor(() => expect(app.session.store.count({ name: 'coachMessages' }, 'omar:yara')).toBe(0));
   });
 });
