@@ -13,19 +13,27 @@ import type { CheckoutOutcome } from '../server/websiteRouter';
 export function createDevBilling({ serverUrl, ...server }: ServerAccess & { serverUrl: string }): Billing {
   const fakeBilling = createFakeBilling();
 
+  function requestWebsite(path: string, options?: RequestInit): Promise<Response> {
+    return fetch(`${serverUrl}/website/${path}`, options).catch(() => {
+      throw new BackendError('unavailable', `The dev server at ${serverUrl} is unreachable`);
+    });
+  }
+
   async function requestCheckout(product: Product): Promise<CheckoutOutcome> {
-    const response = await fetch(`${serverUrl}/website/checkout`, {
+    const response = await requestWebsite('checkout', {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ email: requireUser(server.auth).email, product }),
-    }).catch(() => {
-      throw new BackendError('unavailable', `The dev server at ${serverUrl} is unreachable`);
     });
     return response.ok ? ((await response.json()) as { outcome: CheckoutOutcome }).outcome : 'failed';
   }
 
   return {
-    getTiers: fakeBilling.getTiers,
+    async getTiers() {
+      // Prices need a connection in production too.
+      await requestWebsite('terms');
+      return fakeBilling.getTiers();
+    },
     async buy(product) {
       fakeBilling.outcome = await requestCheckout(product);
       const outcome = await fakeBilling.buy(product);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { getFunctionUrl, getServiceUrl } from '../../dev/settings';
 import { createEmail, waitForResetCode } from '../support/accountData';
 import { captureScreen } from '../support/captureScreen';
@@ -172,4 +172,15 @@ test('staff', async ({ openDevice }) => {
 
   await firestore.doc(`users/${account.userId}`).update({ role: 'parent' });
   await captureWithText(page, 'For staff only', 'staff-denied');
+});
+
+test('subscription tiers loading and failing', async ({ openDevice }) => {
+  const { page } = await openMore(openDevice, { subscription: 'none' });
+  const heldRequest = new Promise<Route>((resolve) => void page.route('**/website/terms', resolve));
+  await clickButton(page, /^Subscription/);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'subscription-loading');
+
+  await (await heldRequest).abort();
+  await captureWithText(page, 'Try again', 'subscription-error');
 });
