@@ -1,4 +1,4 @@
-import { getMessagesPath, getThreadPath, type CoachMessage, type CoachThread } from '@domain/coaching';
+import { getMessagesPath, getThreadPath, type CoachMessage } from '@domain/coaching';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { BackendError } from '@/services/backend/BackendError';
