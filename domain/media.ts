@@ -141,7 +141,6 @@ export type MediaAttachment = z.infer<typeof mediaAttachmentSchema>;
 export const mediaRequestSchema = z.object({ mediaId: mediaIdSchema });
 export const mediaUploadRequestSchema = z.object({ mediaId: mediaIdSchema, sizeBytes: z.int().positive() });
 
-export type MediaRequest = z.infer<typeof mediaRequestSchema>;
 export type MediaUploadRequest = z.infer<typeof mediaUploadRequestSchema>;
 
 export interface SignedUpload {

@@ -34,7 +34,6 @@ export const deleteAdventureRequestSchema = z.object({ adventureId: idSchema });
 export type AdventureDetails = z.infer<typeof adventureDetailsSchema>;
 /** The document `users/{userId}/adventures/{id}`. `place` and `note` may be empty. */
 export type Adventure = z.infer<typeof adventureSchema>;
-export type DeleteAdventureRequest = z.infer<typeof deleteAdventureRequestSchema>;
 
 /** Sorts as text by date, and within one date by when the adventure was logged. */
 export function getAdventureSortKey({ date, createdAt }: Adventure): string {

@@ -12,8 +12,6 @@ export const MAX_CHILD_AGE_MONTHS = 18 * 12 - 1;
 export const MAX_ASSIGNED_TICKET_COUNT = 500;
 export const SWIM_LEVELS = ['newToWater', 'goesUnder', 'floats', 'swims'] as const;
 
-export type SwimLevel = (typeof SWIM_LEVELS)[number];
-
 // Each message in these schemas is the key of a translation.
 const clockTimeSchema = z.iso.time({ precision: -1, error: 'timeRequired' });
 
