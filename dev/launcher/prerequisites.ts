@@ -19,7 +19,7 @@ export async function checkPrerequisites({ needsChromium }: { needsChromium: boo
     problems.push('Java is not on PATH. The Firestore emulator needs Java 17 or later.');
   }
   if (!findExecutable('firebase')) {
-    problems.push('The Firebase CLI is not on PATH. Install it with: npm install --global firebase-tools');
+    problems.push('The Firebase CLI is not on PATH. Install it with: npm install --global firebase-tools@14');
   }
   if (needsChromium && !findChromium()) {
     problems.push('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to the browser executable.');
