@@ -1,5 +1,5 @@
+import { formatCalendarDate } from '@domain/calendarDate';
 import { ENVIRONMENTS, MAX_CHILD_NAME_LENGTH, type ChildDetails } from '@domain/children';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import Smile from 'lucide-react-native/icons/smile';
 import type { ReactElement } from 'react';
@@ -38,7 +38,7 @@ export function ChildFields({ control }: { control: Control<ChildDetails> }): Re
         value={birthDate.field.value ? parseISO(birthDate.field.value) : null}
         maximumDate={new Date()}
         error={birthDate.fieldState.error && t('children.errors.birthDate')}
-        onChange={(date) => birthDate.field.onChange(formatISO(date, { representation: 'date' }))}
+        onChange={(date) => birthDate.field.onChange(formatCalendarDate(date))}
         onClear={() => birthDate.field.onChange(null)}
       />
       <Stack gap="sm" role="radiogroup" aria-label={t('children.form.environment')}>

@@ -1,10 +1,10 @@
+import { formatCalendarDate } from '@domain/calendarDate';
 import { deleteLocalMedia } from '@/features/media';
 import { createId } from '@/services/ids';
 import { useSession } from '@/services/session';
 import { clearSetting, readSetting, writeSetting } from '@/services/store';
 import { adventureFormSchema, type Adventure, type AdventureDetails } from '@domain/passport';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatISO } from 'date-fns/formatISO';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { saveAdventure } from '../adventureOperations';
@@ -12,16 +12,12 @@ import { getAdventureDraftSetting } from '../collections';
 
 const FIELD_NAMES = ['photoId', 'date', 'place', 'note'] as const;
 
-export function toIsoDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
-}
-
 function createEmptyAdventure(childId: string): Adventure {
   return {
     id: createId(),
     childId,
     photoId: '',
-    date: toIsoDate(new Date()),
+    date: formatCalendarDate(new Date()),
     place: '',
     note: '',
     createdAt: Date.now(),

@@ -1,3 +1,4 @@
+import { formatCalendarDate } from '@domain/calendarDate';
 import {
   Button,
   DiscardChangesDialog,
@@ -23,7 +24,7 @@ import { StyleSheet } from 'react-native';
 import { adventuresCollection } from '../collections';
 import { AdventurePhotoField } from '../components/AdventurePhotoField';
 import { DeletedAdventure } from '../components/DeletedAdventure';
-import { toIsoDate, useAdventureForm } from '../hooks/useAdventureForm';
+import { useAdventureForm } from '../hooks/useAdventureForm';
 
 export function AdventureFormScreen({ route }: ScreenProps<'AdventureForm'>): ReactElement {
   const adventureId = route.params?.adventureId;
@@ -94,7 +95,7 @@ function AdventureForm({ child, adventure }: { child: Child; adventure: Adventur
             value={parseISO(field.value)}
             maximumDate={new Date()}
             error={fieldState.error && t('passport.form.errors.date')}
-            onChange={(date) => field.onChange(toIsoDate(date))}
+            onChange={(date) => field.onChange(formatCalendarDate(date))}
           />
         )}
       />

@@ -1,6 +1,6 @@
+import { formatCalendarDate } from '@domain/calendarDate';
 import { getDeviceTimeZone } from '@domain/timeZones';
 import { workshopDetailsSchema, type WorkshopDetails } from '@domain/workshops';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import Globe from 'lucide-react-native/icons/globe';
 import Hash from 'lucide-react-native/icons/hash';
@@ -79,7 +79,7 @@ export function WorkshopEditorScreen({ route, navigation }: ScreenProps<'Worksho
             placeholder={t('workshops.editor.datePlaceholder')}
             value={field.value ? parseISO(field.value) : null}
             error={error && formatFieldError(error.message)}
-            onChange={(date) => field.onChange(formatISO(date, { representation: 'date' }))}
+            onChange={(date) => field.onChange(formatCalendarDate(date))}
           />
         )}
       />
