@@ -50,13 +50,11 @@ export function useEventForm(event: AgendaEvent | null): EventFormState {
 
   const saveMutation = useMutation({
     mutationFn: (details: EventDetails) => saveEvent(session, { eventId, isNew: event === null, details }),
-    networkMode: 'always',
     onSuccess: () => showToast(t('agenda.editor.saved'), 'success'),
     onError: (error) => showErrorToast(error, { eventDeleted: t('agenda.editor.eventDeleted') }),
   });
   const deleteMutation = useMutation({
     mutationFn: () => deleteEvent(session, eventId),
-    networkMode: 'always',
     onSuccess: () => showToast(t('agenda.editor.deleted'), 'success'),
     onError: (error) => showErrorToast(error),
   });

@@ -20,9 +20,7 @@ export function useDocumentUri(source: DownloadSource): UseQueryResult<string> {
   return useQuery({
     queryKey: ['documentUri', source.id],
     queryFn: () => resolveDocumentUri(session, source),
-    networkMode: 'always',
     refetchOnReconnect: true,
-    retry: false,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -8,7 +8,6 @@ export function useIsCameraDenied(): boolean {
     queryKey: ['isCameraDenied'],
     queryFn: mediaPicker.isCameraDenied,
     staleTime: 0,
-    networkMode: 'always',
     refetchOnWindowFocus: true,
   });
   return data ?? false;

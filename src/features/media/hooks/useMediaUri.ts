@@ -25,8 +25,6 @@ export function useMediaUri(mediaId: string): MediaUriState {
     queryKey: ['media', session.userId, mediaId, 'url'],
     queryFn: () => session.services.mediaStore.getUrl(mediaId),
     staleTime: URL_REUSE_DURATION_MS,
-    networkMode: 'always',
-    retry: false,
   });
 
   const hasFailed = (state: { status: string; dataUpdatedAt: number }): boolean =>
@@ -38,8 +36,6 @@ export function useMediaUri(mediaId: string): MediaUriState {
     // A URL expires and a file may be deleted, so the result is dropped with its last observer.
     gcTime: 0,
     staleTime: 0,
-    networkMode: 'always',
-    retry: false,
     refetchOnMount: ({ state }) => hasFailed(state),
     refetchOnReconnect: ({ state }) => hasFailed(state),
     refetchOnWindowFocus: ({ state }) => hasFailed(state),

@@ -51,11 +51,9 @@ export function useDeviceLocation(): DeviceLocation {
   const { data, isError, refetch } = useQuery({
     queryKey: ['deviceLocation'],
     queryFn: locateDevice,
-    networkMode: 'always',
     refetchOnWindowFocus: (query) => typeof query.state.data !== 'object',
     staleTime: 0,
     gcTime: 0,
-    retry: false,
   });
 
   async function retryLocation(): Promise<void> {

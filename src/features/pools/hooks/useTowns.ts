@@ -14,8 +14,6 @@ export function useTowns(): UseQueryResult<IndexedTown[]> {
   return useQuery({
     queryKey: ['towns'],
     queryFn: loadTowns,
-    networkMode: 'always',
     staleTime: Infinity,
-    retry: false,
   });
 }
