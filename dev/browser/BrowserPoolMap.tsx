@@ -37,7 +37,7 @@ export function BrowserPoolMap({
   const pixelsPerLat = (Math.min(size.width, size.height) / 2 / radiusMeters) * METERS_PER_LATITUDE_DEGREE;
   const pixelsPerLng = pixelsPerLat * Math.cos((center.lat * Math.PI) / 180);
 
-  function project({ lat, lng }: Coordinates): Point {
+  function projectToPoint({ lat, lng }: Coordinates): Point {
     return {
       x: size.width / 2 + (lng - center.lng) * pixelsPerLng,
       y: size.height / 2 - (lat - center.lat) * pixelsPerLat,
@@ -64,8 +64,8 @@ export function BrowserPoolMap({
     setMovement({ from: camera, to: { center, radiusMeters: clampedRadius } });
   }
 
-  const anchor = project(camera.center);
-  const userPoint = userPosition && project(userPosition);
+  const anchor = projectToPoint(camera.center);
+  const userPoint = userPosition && projectToPoint(userPosition);
 
   return (
     <View style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -88,7 +88,7 @@ export function BrowserPoolMap({
         </View>
       )}
       {pins
-        .map((pin) => ({ pin, point: project(pin) }))
+        .map((pin) => ({ pin, point: projectToPoint(pin) }))
         .filter(({ point }) => isVisible(point))
         .map(({ pin, point }) => (
           <Pressable

@@ -7,7 +7,7 @@ import { BackendError } from '@/services/backend/BackendError';
 type Fields = Record<string, unknown>;
 export type FunctionHandler = (payload: never, userId: string) => unknown;
 
-function clone<Value>(value: Value): Value {
+function cloneJson<Value>(value: Value): Value {
   return value === undefined ? value : JSON.parse(JSON.stringify(value));
 }
 
@@ -48,11 +48,11 @@ export class FakeServer {
 
   get<Document = Fields>(path: string): Document | null {
     const data = this.documents.get(path);
-    return data ? ({ ...clone(data), id: path.split('/').at(-1) } as Document) : null;
+    return data ? ({ ...cloneJson(data), id: path.split('/').at(-1) } as Document) : null;
   }
 
   set(path: string, data: object): void {
-    this.documents.set(path, clone(data));
+    this.documents.set(path, cloneJson(data));
     this.listeners.forEach((listener) => listener());
   }
 
@@ -86,7 +86,7 @@ export class FakeServer {
   async callFunction(name: string, payload: object, userId: string): Promise<unknown> {
     const handleRequest = this.functions[name];
     if (!handleRequest) throw new Error(`FakeServer.functions has no handler named ${name}`);
-    return clone(await handleRequest(clone(payload) as never, userId));
+    return cloneJson(await handleRequest(cloneJson(payload) as never, userId));
   }
 
   /** `getMarkdown` supplies each lesson's text. */

@@ -12,13 +12,13 @@ export function createFakeBackend(server: FakeServer, getUserId: () => string | 
   const deliveries = new Set<() => void>();
   let isServerReachable = true;
 
-  async function request<Result>(respond: () => unknown): Promise<Result> {
+  async function sendRequest<Result>(respond: () => unknown): Promise<Result> {
     await Promise.resolve();
     if (!isServerReachable) throw new BackendError('unavailable', 'The fake server is unreachable');
     return respond() as Result;
   }
 
-  function subscribe<Result>(read: () => unknown, onResult: (result: Result) => void): () => void {
+  function subscribeToResult<Result>(read: () => unknown, onResult: (result: Result) => void): () => void {
     let deliveredJson: string | undefined;
 
     function scheduleDelivery(): void {
@@ -40,14 +40,14 @@ export function createFakeBackend(server: FakeServer, getUserId: () => string | 
   }
 
   return {
-    callFunction: (name, payload) => request(() => server.callFunction(name, payload, getUserId() ?? '')),
-    setDocument: (path, data) => request(() => server.set(path, data)),
-    deleteDocument: (path) => request(() => server.delete(path)),
-    fetchDocument: (path) => request(() => server.get(path)),
-    fetchQuery: (spec) => request(() => server.query(spec)),
-    countQuery: (spec) => request(() => server.query(spec).length),
-    subscribeToDocument: (path, onDocument) => subscribe(() => server.get(path), onDocument),
-    subscribeToQuery: (spec, onDocuments) => subscribe(() => server.query(spec), onDocuments),
+    callFunction: (name, payload) => sendRequest(() => server.callFunction(name, payload, getUserId() ?? '')),
+    setDocument: (path, data) => sendRequest(() => server.set(path, data)),
+    deleteDocument: (path) => sendRequest(() => server.delete(path)),
+    fetchDocument: (path) => sendRequest(() => server.get(path)),
+    fetchQuery: (spec) => sendRequest(() => server.query(spec)),
+    countQuery: (spec) => sendRequest(() => server.query(spec).length),
+    subscribeToDocument: (path, onDocument) => subscribeToResult(() => server.get(path), onDocument),
+    subscribeToQuery: (spec, onDocuments) => subscribeToResult(() => server.query(spec), onDocuments),
     setReachable(isReachable) {
       isServerReachable = isReachable;
       deliveries.forEach((scheduleDelivery) => scheduleDelivery());

@@ -55,7 +55,7 @@ async function reportBy(members: Member[], contribution: Contribution): Promise<
   }
 }
 
-function moderate(contribution: Contribution, verdict: string, member = staff): Promise<unknown> {
+function moderateContribution(contribution: Contribution, verdict: string, member = staff): Promise<unknown> {
   return callFunction(member, 'moderateContribution', { ...getContributionKey(contribution), verdict });
 }
 
@@ -217,7 +217,7 @@ describe('moderating', () => {
     const post = await createPost();
     await reportBy(reporters, post);
 
-    await moderate(post, 'restore');
+    await moderateContribution(post, 'restore');
     await reportBy(reporters, post);
 
     expect(await readStored(post)).toMatchObject({ hidden: false, reportCount: 0, flaggedAt: null });
@@ -226,13 +226,13 @@ describe('moderating', () => {
   test('staff remove a post', async () => {
     const post = await createPost();
 
-    await moderate(post, 'remove');
+    await moderateContribution(post, 'remove');
 
     expect(await readStored(post)).toBeUndefined();
   });
 
   test('a parent can neither see the queue nor give a verdict', async () => {
     await expectRefusal(callFunction(author, 'listModerationQueue'), 'notStaff');
-    await expectRefusal(moderate(await createPost(), 'restore', author), 'notStaff');
+    await expectRefusal(moderateContribution(await createPost(), 'restore', author), 'notStaff');
   });
 });

@@ -33,7 +33,7 @@ afterEach(() => directory.remove());
 
 afterAll(() => deleteApp(app));
 
-async function publish(onUpload?: PublishOptions['onUpload']) {
+async function publishDirectory(onUpload?: PublishOptions['onUpload']) {
   return publishContent(await readContent(directory.path), { firestore, onUpload });
 }
 
@@ -56,7 +56,7 @@ function writeUniqueVideo(lessonId: string) {
 }
 
 test('publishes a lesson without its text', async () => {
-  const { version } = await publish();
+  const { version } = await publishDirectory();
 
   expect(await getLesson('trickles')).toEqual({
     id: 'trickles',
@@ -76,7 +76,7 @@ test('publishes a lesson without its text', async () => {
 });
 
 test('publishes the text under its course', async () => {
-  await publish();
+  await publishDirectory();
 
   const snapshot = await firestore.doc('courses/bath/lessonContents/trickles').get();
   expect(snapshot.get('bodyMarkdown')).toBe(LESSON_BODY);
@@ -85,18 +85,18 @@ test('publishes the text under its course', async () => {
 test('uploads the video that a lesson names', async () => {
   writeUniqueVideo('trickles');
 
-  await publish();
+  await publishDirectory();
 
   const lesson = await getLesson('trickles');
   expect(await getObjectSize(lesson.videoAssetId)).toBe(lesson.videoSizeBytes);
 });
 
 test('uploads only the changed video', async () => {
-  await publish();
+  await publishDirectory();
   writeUniqueVideo('kicks');
   const onUpload = jest.fn();
 
-  await publish(onUpload);
+  await publishDirectory(onUpload);
 
   expect(onUpload.mock.calls).toMatchObject([
     [{ asset: { sourcePath: expect.stringContaining('kicks.mp4') }, uploadNumber: 1, uploadCount: 1 }],
@@ -104,16 +104,16 @@ test('uploads only the changed video', async () => {
 });
 
 test('publishes nothing when the content is unchanged', async () => {
-  await publish();
+  await publishDirectory();
 
-  expect(await publish()).toMatchObject({ isChanged: false, uploadCount: 0 });
+  expect(await publishDirectory()).toMatchObject({ isChanged: false, uploadCount: 0 });
 });
 
 test('changes the version when only a lesson’s text changes', async () => {
-  const { version } = await publish();
+  const { version } = await publishDirectory();
   directory.writeLesson('pool/01-kicks.md', 'kicks', {}, `New text.\n\n${LESSON_BODY}`);
 
-  await publish();
+  await publishDirectory();
 
   expect(await getPublishedVersion()).not.toBe(version);
 });
@@ -138,22 +138,22 @@ test('writes the manifest and all of 300 lessons in one commit', async () => {
 });
 
 test('keeps a lesson’s id when it is renamed and reordered', async () => {
-  await publish();
+  await publishDirectory();
   directory.remove('lessons/bath/01-trickles.md');
   directory.addLesson('bath/01-new.md', 'new');
   directory.writeLesson('bath/02-drips.md', 'trickles', { title: 'Drips' });
 
-  await publish();
+  await publishDirectory();
 
   expect(await getLesson('trickles')).toMatchObject({ title: 'Drips', order: 2 });
 });
 
 test('deletes a removed lesson and its text', async () => {
   directory.addLesson('bath/02-extra.md', 'extra');
-  await publish();
+  await publishDirectory();
   directory.remove('lessons/bath/02-extra.md');
 
-  await publish();
+  await publishDirectory();
 
   expect(await getLesson('extra')).toBeUndefined();
   expect(await listTextPaths()).not.toContain('courses/bath/lessonContents/extra');
@@ -161,10 +161,10 @@ test('deletes a removed lesson and its text', async () => {
 
 test('leaves no text in the former course of a moved lesson', async () => {
   directory.addLesson('bath/02-extra.md', 'extra');
-  await publish();
+  await publishDirectory();
   directory.move('lessons/bath/02-extra.md', 'lessons/pool/02-extra.md');
 
-  await publish();
+  await publishDirectory();
 
   expect((await listTextPaths()).filter((path) => path.endsWith('/extra'))).toEqual([
     'courses/pool/lessonContents/extra',
@@ -173,11 +173,11 @@ test('leaves no text in the former course of a moved lesson', async () => {
 
 test('keeps the published video of a lesson without a video file', async () => {
   directory.copy(LONG_VIDEO_PATH, 'videos/kicks.mp4');
-  await publish();
+  await publishDirectory();
   directory.remove('videos');
   directory.writeLesson('pool/01-kicks.md', 'kicks', { title: 'Big kicks' });
 
-  await publish();
+  await publishDirectory();
 
   expect(await getLesson('kicks')).toMatchObject({ title: 'Big kicks', durationSec: 60 });
 });
@@ -185,30 +185,30 @@ test('keeps the published video of a lesson without a video file', async () => {
 test('refuses a new lesson without a video', async () => {
   directory.remove('videos/kicks.mp4');
 
-  await expect(publish()).rejects.toThrow('lessons/pool/01-kicks.md: video:');
+  await expect(publishDirectory()).rejects.toThrow('lessons/pool/01-kicks.md: video:');
   expect(await getPublishedVersion()).toBeUndefined();
 });
 
 test('refuses to move a lesson to another course without its video file', async () => {
   directory.addLesson('bath/02-extra.md', 'extra');
-  await publish();
+  await publishDirectory();
   directory.remove('videos');
   directory.move('lessons/bath/02-extra.md', 'lessons/pool/02-extra.md');
 
-  await expect(publish()).rejects.toThrow('the published video belongs to course bath');
+  await expect(publishDirectory()).rejects.toThrow('the published video belongs to course bath');
 });
 
 test('keeps the published version when an upload fails', async () => {
-  const { version } = await publish();
+  const { version } = await publishDirectory();
   writeUniqueVideo('kicks');
 
-  await expect(publish(() => directory.remove('videos/kicks.mp4'))).rejects.toThrow('ENOENT');
+  await expect(publishDirectory(() => directory.remove('videos/kicks.mp4'))).rejects.toThrow('ENOENT');
 
   expect(await getPublishedVersion()).toBe(version);
 });
 
 test('fails when another publish finishes during its uploads', async () => {
-  await publish();
+  await publishDirectory();
   const otherContent = await readContent(directory.path);
   otherContent.lessons[0].title = 'From the other publish';
   writeUniqueVideo('kicks');

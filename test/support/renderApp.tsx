@@ -34,7 +34,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<TestApp
   const { server = createFamilyServer(options), isSignedIn = true, prepare } = options;
   const services = await createFakeServices(server, isSignedIn ? buildProfile(options.profile) : null);
 
-  async function launch(): Promise<void> {
+  async function launchApp(): Promise<void> {
     render(<App services={services} />);
     await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   }
@@ -52,10 +52,10 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<TestApp
       }),
     async relaunch() {
       screen.unmount();
-      await launch();
+      await launchApp();
     },
   };
   await prepare?.(app);
-  await launch();
+  await launchApp();
   return app;
 }

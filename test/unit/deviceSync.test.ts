@@ -28,7 +28,7 @@ async function createFamily(clockErrorsMs: number[]) {
     devices,
     snapshots,
     readServerProgress: () => server.get(PROGRESS_PATH) as Progress,
-    async act(device: SimulatedDevice, change: ProgressChange) {
+    async performAction(device: SimulatedDevice, change: ProgressChange) {
       for (const waitingDevice of devices) await waitingDevice.timeOutRequest();
       serverTime += ACTION_INTERVAL_MS;
       await device.record(change);
@@ -75,7 +75,7 @@ async function runScenario({ clockErrorsMs, steps }: Scenario) {
   const family = await createFamily(clockErrorsMs);
   const { server, devices, snapshots } = family;
   const changes: ProgressChange[] = [{ kind: 'open', lessonId: 'bubbles' }];
-  await family.act(devices[0], changes[0]);
+  await family.performAction(devices[0], changes[0]);
 
   for (const { type, deviceIndex, historyIndex, change } of steps) {
     const device = devices[deviceIndex % devices.length];
@@ -83,7 +83,7 @@ async function runScenario({ clockErrorsMs, steps }: Scenario) {
     const oldSnapshot = snapshots[historyIndex % snapshots.length];
     if (type === 'act') {
       changes.push(change);
-      await family.act(device, change);
+      await family.performAction(device, change);
     }
     if (type === 'complete') await device.completeRequest();
     if (type === 'disconnect') await device.timeOutRequest();
@@ -137,11 +137,11 @@ describe('after random actions, faults and wrong clocks', () => {
 });
 
 test('playback on an offline tablet keeps the bead and stamp that the phone earned', async () => {
-  const { devices, act, syncAll, readServerProgress } = await createFamily([0, 0]);
+  const { devices, performAction, syncAll, readServerProgress } = await createFamily([0, 0]);
   const [phone, tablet] = devices;
-  await act(phone, { kind: 'done', lessonId: 'bubbles' });
-  await act(phone, { kind: 'done', lessonId: 'face-in' });
-  await act(tablet, { kind: 'position', lessonId: 'face-in', positionSec: 15 });
+  await performAction(phone, { kind: 'done', lessonId: 'bubbles' });
+  await performAction(phone, { kind: 'done', lessonId: 'face-in' });
+  await performAction(tablet, { kind: 'position', lessonId: 'face-in', positionSec: 15 });
 
   await syncAll();
 
@@ -156,13 +156,13 @@ test.each([
   ['forward', DAY_MS],
   ['back', -DAY_MS],
 ])('saves a change made after the clock was set %s by a day', async (_direction, clockErrorMs) => {
-  const { devices, act, syncAll, readServerProgress } = await createFamily([0]);
+  const { devices, performAction, syncAll, readServerProgress } = await createFamily([0]);
   const [phone] = devices;
-  await act(phone, { kind: 'position', lessonId: 'bubbles', positionSec: 30 });
+  await performAction(phone, { kind: 'position', lessonId: 'bubbles', positionSec: 30 });
   await syncAll();
   phone.clockErrorMs = clockErrorMs;
 
-  await act(phone, { kind: 'position', lessonId: 'bubbles', positionSec: 105 });
+  await performAction(phone, { kind: 'position', lessonId: 'bubbles', positionSec: 105 });
   await syncAll();
 
   expect(readServerProgress().lessons.bubbles).toMatchObject({

@@ -85,7 +85,7 @@ export function usePostComposer(): PostComposer {
     setValidationError(undefined);
   }
 
-  function submit(): void {
+  function submitPost(): void {
     if (postTextSchema.safeParse(draft.text).success) mutation.mutate(draft);
     else if (draft.text.trim() === '') setValidationError(t('community.composer.emptyText'));
     else setValidationError(t('community.composer.textTooLong', { limit: MAX_POST_LENGTH }));
@@ -93,5 +93,14 @@ export function usePostComposer(): PostComposer {
 
   const isSending = mutation.isPending;
   const isShared = mutation.isSuccess && isPostOfDraft(mutation.data, mutation.variables);
-  return { draft, validationError, isSending, isShared, uploadFraction, changeText, changePhoto, submit };
+  return {
+    draft,
+    validationError,
+    isSending,
+    isShared,
+    uploadFraction,
+    changeText,
+    changePhoto,
+    submit: submitPost,
+  };
 }
